@@ -1,0 +1,6 @@
+import { buildFunctions } from './functions-bundle';
+
+buildFunctions().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
