@@ -1,0 +1,56 @@
+import { CAMPUS } from '../campus';
+import type { Coordinates } from '../geo/distance';
+
+const TILE_SIZE_POINTS = 256;
+const STREET_SPAN_DEGREES = 0.0055;
+const FIT_MARGIN_FACTOR = 1.25;
+
+/** A centre and the span, in degrees, of the area around it. */
+export interface MapRegion extends Coordinates {
+  latDelta: number;
+  lngDelta: number;
+}
+
+export type BoundingBox = [west: number, south: number, east: number, north: number];
+
+export const CAMPUS_REGION: MapRegion = { ...CAMPUS.center, latDelta: 0.008, lngDelta: 0.0125 };
+
+/** Returns a few blocks around `center`. */
+export function getStreetRegion({ lat, lng }: Coordinates): MapRegion {
+  return { lat, lng, latDelta: STREET_SPAN_DEGREES, lngDelta: STREET_SPAN_DEGREES };
+}
+
+/** Returns the region that holds all `points`, no smaller than a street region. */
+export function getEnclosingRegion(points: Coordinates[]): MapRegion {
+  if (points.length === 0) return CAMPUS_REGION;
+  const lats = points.map((point) => point.lat);
+  const lngs = points.map((point) => point.lng);
+  const [south, north] = [Math.min(...lats), Math.max(...lats)];
+  const [west, east] = [Math.min(...lngs), Math.max(...lngs)];
+  return {
+    lat: (south + north) / 2,
+    lng: (west + east) / 2,
+    latDelta: Math.max((north - south) * FIT_MARGIN_FACTOR, STREET_SPAN_DEGREES),
+    lngDelta: Math.max((east - west) * FIT_MARGIN_FACTOR, STREET_SPAN_DEGREES),
+  };
+}
+
+export function scaleRegion(region: MapRegion, factor: number): MapRegion {
+  return { ...region, latDelta: region.latDelta * factor, lngDelta: region.lngDelta * factor };
+}
+
+export function getBoundingBox({ lat, lng, latDelta, lngDelta }: MapRegion): BoundingBox {
+  return [lng - lngDelta / 2, lat - latDelta / 2, lng + lngDelta / 2, lat + latDelta / 2];
+}
+
+export function isInRegion(point: Coordinates, region: MapRegion): boolean {
+  return (
+    Math.abs(point.lat - region.lat) <= region.latDelta / 2 &&
+    Math.abs(point.lng - region.lng) <= region.lngDelta / 2
+  );
+}
+
+/** Returns the Web Mercator zoom level at which `region` fills a view `widthPoints` wide. */
+export function getZoomLevel(region: MapRegion, widthPoints: number): number {
+  return Math.log2((360 * widthPoints) / (TILE_SIZE_POINTS * region.lngDelta));
+}
