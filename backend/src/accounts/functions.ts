@@ -1,1 +1,13 @@
-export {};
+import { FUNCTIONS_REGION } from '@quadhop/domain/campus';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+
+import { createServerContext } from '../platform/context';
+import { syncProfile } from './sync-profile';
+
+export const mirrorProfile = onDocumentWritten(
+  { document: 'users/{uid}', region: FUNCTIONS_REGION, retry: true },
+  async ({ data, params }) => {
+    if (data?.before.get('displayName') === data?.after.get('displayName')) return;
+    await syncProfile(createServerContext(), params.uid);
+  },
+);
