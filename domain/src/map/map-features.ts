@@ -2,7 +2,7 @@ import type { Vibe } from '../events/event';
 import type { Coordinates } from '../geo/distance';
 import type { VenueCategory } from '../venues/venue';
 
-export const CLUSTER_SIZES = ['2', '3', '4', '5', '6', '7', '8', '9', 'many'] as const;
+export const CLUSTER_SIZES = ['2', '3', '4', '5', 'many'] as const;
 export type ClusterSize = (typeof CLUSTER_SIZES)[number];
 
 /** The name of a PNG in `frontend/assets/markers`. */

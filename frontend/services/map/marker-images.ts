@@ -1,0 +1,38 @@
+import type { MarkerIcon } from '@quadhop/domain/map/map-features';
+import type { ImageRequireSource } from 'react-native';
+
+/** The files are drawn by `dev/scripts/generate-marker-images.ts`. */
+export const MARKER_IMAGES: Record<MarkerIcon, ImageRequireSource> = {
+  stop: require('../../assets/markers/stop.png'),
+  'stop-selected': require('../../assets/markers/stop-selected.png'),
+  station: require('../../assets/markers/station.png'),
+  highlight: require('../../assets/markers/highlight.png'),
+  pin: require('../../assets/markers/pin.png'),
+  'venue-library': require('../../assets/markers/venue-library.png'),
+  'venue-dining': require('../../assets/markers/venue-dining.png'),
+  'venue-cafe': require('../../assets/markers/venue-cafe.png'),
+  'venue-athletics': require('../../assets/markers/venue-athletics.png'),
+  'venue-arts': require('../../assets/markers/venue-arts.png'),
+  'venue-academic': require('../../assets/markers/venue-academic.png'),
+  'venue-community': require('../../assets/markers/venue-community.png'),
+  'venue-outdoors': require('../../assets/markers/venue-outdoors.png'),
+  'venue-residence': require('../../assets/markers/venue-residence.png'),
+  'venue-other': require('../../assets/markers/venue-other.png'),
+  'event-party': require('../../assets/markers/event-party.png'),
+  'event-talk': require('../../assets/markers/event-talk.png'),
+  'event-food': require('../../assets/markers/event-food.png'),
+  'event-music': require('../../assets/markers/event-music.png'),
+  'event-sports': require('../../assets/markers/event-sports.png'),
+  'event-study': require('../../assets/markers/event-study.png'),
+  'event-other': require('../../assets/markers/event-other.png'),
+  'venue-cluster-2': require('../../assets/markers/venue-cluster-2.png'),
+  'venue-cluster-3': require('../../assets/markers/venue-cluster-3.png'),
+  'venue-cluster-4': require('../../assets/markers/venue-cluster-4.png'),
+  'venue-cluster-5': require('../../assets/markers/venue-cluster-5.png'),
+  'venue-cluster-many': require('../../assets/markers/venue-cluster-many.png'),
+  'event-cluster-2': require('../../assets/markers/event-cluster-2.png'),
+  'event-cluster-3': require('../../assets/markers/event-cluster-3.png'),
+  'event-cluster-4': require('../../assets/markers/event-cluster-4.png'),
+  'event-cluster-5': require('../../assets/markers/event-cluster-5.png'),
+  'event-cluster-many': require('../../assets/markers/event-cluster-many.png'),
+};

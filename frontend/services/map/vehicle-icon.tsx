@@ -1,0 +1,67 @@
+import type { VehicleMarker } from '@quadhop/domain/map/map-features';
+import { getBadgeTextColor } from '@quadhop/domain/map/route-color';
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { MARKER_COLORS, VEHICLE_FONT_SIZES } from '../../styles/map-palette';
+import { MARKER_SIZE } from './marker-layout';
+
+const DISC_SIZE = 31;
+const MAX_REGULAR_TEXT_LENGTH = 2;
+
+type VehicleIconProps = Pick<VehicleMarker, 'badgeText' | 'color' | 'bearing' | 'isStale'>;
+
+/** A route badge whose outline comes to a point in the direction of travel. */
+export function VehicleIcon({
+  badgeText,
+  color,
+  bearing,
+  isStale,
+}: VehicleIconProps): ReactElement {
+  const backgroundColor = isStale ? MARKER_COLORS.stale : color;
+  const isCompact = badgeText.length > MAX_REGULAR_TEXT_LENGTH;
+  const textStyle = {
+    color: getBadgeTextColor(backgroundColor),
+    fontSize: isCompact ? VEHICLE_FONT_SIZES.compact : VEHICLE_FONT_SIZES.regular,
+  };
+  return (
+    <View style={styles.frame}>
+      {bearing !== null && (
+        // The square corner is the top right one, which points north-east before rotation.
+        <View style={[styles.pointer, { transform: [{ rotate: `${bearing - 45}deg` }] }]} />
+      )}
+      <View style={[styles.disc, { backgroundColor }]}>
+        <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]}>
+          {badgeText}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const circle = { width: DISC_SIZE, height: DISC_SIZE, borderRadius: DISC_SIZE / 2 };
+
+const styles = StyleSheet.create({
+  frame: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pointer: {
+    ...circle,
+    position: 'absolute',
+    borderTopRightRadius: 0,
+    backgroundColor: MARKER_COLORS.ink,
+    borderWidth: 1.5,
+    borderColor: MARKER_COLORS.outline,
+  },
+  disc: {
+    ...circle,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: MARKER_COLORS.outline,
+  },
+  text: { fontFamily: 'Figtree_700Bold' },
+});
