@@ -1,4 +1,4 @@
-import type { RequestOutput } from '@quadhop/domain/contract';
+import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { getStatusUpdate } from '@quadhop/domain/events/event';
 import type { cancelEventContract } from '@quadhop/domain/hosting/contracts';
 import { isEventCancelled } from '@quadhop/domain/hosting/save-rules';
@@ -27,7 +27,7 @@ export async function applyCancellation(context: ServerContext, eventId: string)
 export async function cancelEvent(
   { eventId }: RequestOutput<typeof cancelEventContract>,
   context: MemberContext,
-): Promise<object> {
+): Promise<ResponseInput<typeof cancelEventContract>> {
   const { event } = await getEventRecord(context, eventId);
   assertPrimaryHost(event, context.uid);
   await applyCancellation(context, eventId);

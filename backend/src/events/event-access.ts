@@ -1,5 +1,6 @@
 import { AppError } from '@quadhop/domain/errors/app-error';
 import { eventSchema, type CampusEvent } from '@quadhop/domain/events/event';
+import { MAX_CO_HOST_COUNT } from '@quadhop/domain/hosting/co-host-invite';
 import { isEventCancelled } from '@quadhop/domain/hosting/save-rules';
 import type { DocumentReference, Precondition } from 'firebase-admin/firestore';
 
@@ -41,5 +42,11 @@ export function assertPrimaryHost(event: CampusEvent, uid: string): void {
 export function assertNotCancelled(event: CampusEvent): void {
   if (isEventCancelled(event)) {
     throw new AppError('editOfCancelledEvent', `event ${event.id} is cancelled`);
+  }
+}
+
+export function assertBelowCoHostLimit(event: CampusEvent): void {
+  if (event.coHostIds.length >= MAX_CO_HOST_COUNT) {
+    throw new AppError('coHostLimitReached', `event ${event.id} has ${MAX_CO_HOST_COUNT} co-hosts`);
   }
 }
