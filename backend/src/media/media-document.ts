@@ -4,7 +4,8 @@ import * as z from 'zod';
 
 /** `media/{id}`, without its `bytes`. */
 export const mediaMetadataSchema = z.object({
-  uploaderId: z.string(),
+  /** Null after the uploader deletes their account. */
+  uploaderId: z.string().nullable(),
   /** The path of the event or post that shows the image, or null before it is attached. */
   parentPath: z.string().nullable(),
   /** When `removeAbandonedMedia` deletes the image. Null once it is attached. */
