@@ -1,15 +1,9 @@
 import * as z from 'zod';
 
 import type { Contract } from '../contract';
+import { inviteeEmailSchema } from '../hosting/co-host-invite';
 import { emptySchema, idSchema } from '../schemas';
 import { clubDetailsSchema } from './club';
-
-export const adminEmailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254, 'Enter an e-mail address.')
-  .pipe(z.email('Enter an e-mail address.'));
 
 /** Creates or edits a group. The client generates `clubId`, so a retry creates nothing twice. */
 export const saveClubContract = {
@@ -20,7 +14,7 @@ export const saveClubContract = {
 
 export const addClubAdminContract = {
   name: 'addClubAdmin',
-  requestSchema: z.object({ clubId: idSchema, email: adminEmailSchema }),
+  requestSchema: z.object({ clubId: idSchema, email: inviteeEmailSchema }),
   responseSchema: emptySchema,
 } satisfies Contract;
 

@@ -17,9 +17,9 @@ export const postSchema = z.object({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const postTextSchema = z.string().trim().max(MAX_POST_LENGTH);
+/** What the author chooses in the composer. */
+export type PostContent = Pick<Post, 'text' | 'imageUrl' | 'eventId' | 'clubId'>;
 
-/** A post needs text, an image or a linked event. */
-export function hasPostContent(text: string, hasAttachment: boolean): boolean {
-  return text.trim() !== '' || hasAttachment;
+export function hasPostContent({ text, imageUrl, eventId }: PostContent): boolean {
+  return text.trim() !== '' || imageUrl !== null || eventId !== null;
 }
