@@ -30,3 +30,12 @@ export function hasCoordinates<T extends { lat: number | null; lng: number | nul
 ): value is T & Coordinates {
   return value.lat !== null && value.lng !== null;
 }
+
+/** "4 min walk" or "1 h 20 min walk" */
+export function formatWalkingMinutes(walkingMinutes: number): string {
+  if (walkingMinutes < 60) return `${Math.max(walkingMinutes, 1)} min walk`;
+  const hourText = `${Math.floor(walkingMinutes / 60)} h`;
+  return walkingMinutes % 60 === 0
+    ? `${hourText} walk`
+    : `${hourText} ${walkingMinutes % 60} min walk`;
+}

@@ -1,0 +1,5 @@
+import type { CampusEvent } from '@quadhop/domain/events/event';
+
+export function useAddToCalendar(): (event: CampusEvent) => void {
+  return () => {};
+}

@@ -1,0 +1,1 @@
+export type MapTabParams = { eventId?: string; venueId?: string };

@@ -1,0 +1,3 @@
+export interface PassServices {
+  push: { cancelAllReminders(): Promise<void> };
+}
