@@ -2,9 +2,10 @@ import { BASE_MAP_COLORS } from '@quadhop/frontend/styles/map-palette';
 import L from 'leaflet';
 import { useEffect, useState } from 'react';
 
+import { getDevServerUrl } from '../../addresses';
 import { createSchematicCampus, type BaseMap, type FeatureKind } from './schematic-campus';
 
-const BASE_MAP_URL = `http://${window.location.hostname}:8090/base-map.geojson`;
+const BASE_MAP_URL = `${getDevServerUrl(window.location.hostname)}/base-map.geojson`;
 /** Between Leaflet's tile pane (200) and its overlay pane (400), which holds the route lines. */
 const PANE_Z_INDEX = '300';
 

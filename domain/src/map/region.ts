@@ -1,7 +1,7 @@
 import { CAMPUS } from '../campus';
 import type { Coordinates } from '../geo/distance';
 
-const TILE_SIZE_POINTS = 256;
+export const TILE_SIZE_POINTS = 256;
 const STREET_SPAN_DEGREES = 0.0055;
 const FIT_MARGIN_FACTOR = 1.25;
 
@@ -48,6 +48,12 @@ export function isInRegion(point: Coordinates, region: MapRegion): boolean {
     Math.abs(point.lat - region.lat) <= region.latDelta / 2 &&
     Math.abs(point.lng - region.lng) <= region.lngDelta / 2
   );
+}
+
+export function isRegionOverlapping(first: MapRegion, second: MapRegion): boolean {
+  const latDelta = first.latDelta + second.latDelta;
+  const lngDelta = first.lngDelta + second.lngDelta;
+  return isInRegion(first, { ...second, latDelta, lngDelta });
 }
 
 /** Returns the Web Mercator zoom level at which `region` fills a view `widthPoints` wide. */

@@ -1,5 +1,5 @@
 import type { VehicleMarker } from '@quadhop/domain/map/map-features';
-import { getBadgeTextColor } from '@quadhop/domain/map/route-color';
+import { getBadgeTextColor } from '@quadhop/domain/map/route-badge';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 

@@ -1,0 +1,86 @@
+import type { TransitStop } from '../transit/network';
+import { OPERATORS } from '../transit/operators';
+import type { Venue } from '../venues/venue';
+import { createClusterIndex, type ClusterIndex } from './clusters';
+import {
+  createEventItem,
+  createStopItem,
+  createVenueItem,
+  type LocatedEvent,
+  type MarkerItem,
+} from './marker-items';
+import { getNearest } from './nearby';
+import { isInRegion, type MapRegion } from './region';
+
+export const MAX_MARKER_COUNT = 150;
+/** Vehicles are views, not images, and cost more to draw. */
+export const MAX_VEHICLE_COUNT = 50;
+
+export const MIN_ZOOM_LEVELS = { stations: 9, events: 12, stops: 13.5, venues: 14.5 } as const;
+const CLUSTER_RADIUS_POINTS = { stops: 26, events: 36, venues: 48 } as const;
+
+export interface MarkerIndex {
+  stations: ClusterIndex<TransitStop>;
+  stops: ClusterIndex<TransitStop>;
+  venues: ClusterIndex<Venue>;
+  events: ClusterIndex<LocatedEvent>;
+}
+
+export function createMarkerIndex(
+  stops: TransitStop[],
+  venues: Venue[],
+  events: LocatedEvent[],
+): MarkerIndex {
+  const indexStops = (mode: 'bus' | 'train'): ClusterIndex<TransitStop> =>
+    createClusterIndex(
+      stops.filter((stop) => OPERATORS[stop.operatorId].mode === mode),
+      CLUSTER_RADIUS_POINTS.stops,
+    );
+  return {
+    stations: indexStops('train'),
+    stops: indexStops('bus'),
+    venues: createClusterIndex(venues, CLUSTER_RADIUS_POINTS.venues),
+    events: createClusterIndex(events, CLUSTER_RADIUS_POINTS.events),
+  };
+}
+
+/**
+ * Returns the markers that do not move, nearest to the centre of `region` first. Overlapping
+ * venues and events show their count. Overlapping stops show one of them, as a count would hide
+ * the route line.
+ */
+export function getStaticItems(index: MarkerIndex, region: MapRegion, zoom: number): MarkerItem[] {
+  const query = <T>(clusters: ClusterIndex<T>, minZoom: number): ReturnType<ClusterIndex<T>> =>
+    zoom >= minZoom ? clusters(region, zoom) : [];
+  const items = [
+    ...query(index.stations, MIN_ZOOM_LEVELS.stations).map(([stop]) => createStopItem(stop)),
+    ...query(index.stops, MIN_ZOOM_LEVELS.stops).map(([stop]) => createStopItem(stop)),
+    ...query(index.venues, MIN_ZOOM_LEVELS.venues).map(createVenueItem),
+    ...query(index.events, MIN_ZOOM_LEVELS.events).map(createEventItem),
+  ];
+  return getNearest(items, region);
+}
+
+export interface MarkerCandidates {
+  selectedItems: MarkerItem[];
+  vehicleItems: MarkerItem[];
+  staticItems: MarkerItem[];
+}
+
+/** Returns at most `MAX_MARKER_COUNT` items: the selection, then vehicles, then the rest. */
+export function limitMarkerItems(
+  { selectedItems, vehicleItems, staticItems }: MarkerCandidates,
+  region: MapRegion,
+): MarkerItem[] {
+  const visibleVehicles = vehicleItems.filter((item) => isInRegion(item, region));
+  const nearestVehicles = getNearest(visibleVehicles, region, { maxCount: MAX_VEHICLE_COUNT });
+  const itemsById = new Map<string, MarkerItem>();
+  for (const item of [...selectedItems, ...nearestVehicles, ...staticItems]) {
+    if (itemsById.size === MAX_MARKER_COUNT) break;
+    if (!itemsById.has(item.marker.id)) itemsById.set(item.marker.id, item);
+  }
+  // A stable order keeps React from moving native views, which removes and adds their markers.
+  return [...itemsById.values()].sort((first, second) =>
+    first.marker.id < second.marker.id ? -1 : 1,
+  );
+}
