@@ -27,7 +27,7 @@ export const arrivalSchema = tripRunSchema.extend({
   expectedAt: isoDateSchema,
   /** Positive when late. Null without a prediction or without a scheduled time. */
   delaySeconds: z.number().nullable(),
-  /** True when the route's next scheduled departure from this stop is over four hours later. */
+  /** True when the route's next trip in this direction leaves this stop over four hours later. */
   isLastTrip: z.boolean(),
   vehicle: z.object({ id: z.string(), lat: z.number(), lng: z.number() }).nullable(),
 });

@@ -1,0 +1,100 @@
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@quadhop/domain/time/durations';
+
+import { findUpdatedRun, type Departure, type Timetable } from './timetable';
+import { getScheduledEstimate, getStartMs, type TripRun } from './trip-run';
+import type { Trip } from '../schedule/schedule';
+import type { ServiceDay } from '../schedule/service-calendar';
+
+const NEXT_SERVICE_DAY_COUNT = 7;
+const LAST_TRIP_GAP_MS = 4 * HOUR_MS;
+
+/** Both ends are inclusive. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
+
+function isScheduledIn(range: TimeRange, trip: Trip, day: ServiceDay, stopIndex: number): boolean {
+  const seconds = trip.startSeconds + (trip.departureOffsets[stopIndex] ?? NaN);
+  const departureMs = day.startMs + seconds * SECOND_MS;
+  return (
+    departureMs >= range.startMs && departureMs <= range.endMs && day.serviceIds.has(trip.serviceId)
+  );
+}
+
+/** An unmatched vehicle may be serving any started trip of its route, and is listed already. */
+function isPossibleDuplicate(timetable: Timetable, run: TripRun): boolean {
+  return (
+    timetable.unmatchedRouteIds.has(run.pattern.routeId) && getStartMs(run) <= timetable.updatedAtMs
+  );
+}
+
+/** Returns the departures from a platform or station within `range`, soonest first. */
+export function listDepartures(
+  timetable: Timetable,
+  stopId: string,
+  range: TimeRange,
+): Departure[] {
+  const { index, updatedDeparturesByStopId } = timetable;
+  const departures = (updatedDeparturesByStopId.get(stopId) ?? []).filter(
+    ({ estimate }) => estimate.departureMs >= range.startMs && estimate.departureMs <= range.endMs,
+  );
+  for (const day of index.calendar.listDays(range.startMs, range.endMs)) {
+    for (const { pattern, stopIndex } of index.boardingPointsByStopId.get(stopId) ?? []) {
+      for (const trip of pattern.trips) {
+        if (!isScheduledIn(range, trip, day, stopIndex) || findUpdatedRun(timetable, trip, day))
+          continue;
+        const run = { pattern, trip, day, realtime: null };
+        if (isPossibleDuplicate(timetable, run)) continue;
+        departures.push({ run, stopIndex, estimate: getScheduledEstimate(run, stopIndex) });
+      }
+    }
+  }
+  return departures.sort(
+    (first, second) => first.estimate.departureMs - second.estimate.departureMs,
+  );
+}
+
+export function isRunning({ estimate }: Departure): boolean {
+  return estimate.status !== 'cancelled';
+}
+
+/** Returns the first departure that is not cancelled in the week from `startMs`. */
+export function findNextDeparture(
+  timetable: Timetable,
+  stopId: string,
+  startMs: number,
+): Departure | undefined {
+  for (let dayIndex = 0; dayIndex < NEXT_SERVICE_DAY_COUNT; dayIndex += 1) {
+    const range = {
+      startMs: startMs + dayIndex * DAY_MS,
+      endMs: startMs + (dayIndex + 1) * DAY_MS,
+    };
+    const departure = listDepartures(timetable, stopId, range).find(isRunning);
+    if (departure) return departure;
+  }
+  return undefined;
+}
+
+/** Returns true when no trip of the route and direction is scheduled here for hours afterwards. */
+export function isLastTrip(
+  { index }: Timetable,
+  stopId: string,
+  { run, stopIndex }: Departure,
+): boolean {
+  if (run.realtime?.kind === 'added') return false;
+  const { routeId, directionId } = run.pattern;
+  const scheduledMs = getScheduledEstimate(run, stopIndex).departureMs;
+  const range = { startMs: scheduledMs + 1, endMs: scheduledMs + LAST_TRIP_GAP_MS };
+  const days = index.calendar.listDays(range.startMs, range.endMs);
+  return !index.boardingPointsByStopId
+    .get(stopId)
+    ?.some(
+      (point) =>
+        point.pattern.routeId === routeId &&
+        point.pattern.directionId === directionId &&
+        days.some((day) =>
+          point.pattern.trips.some((trip) => isScheduledIn(range, trip, day, point.stopIndex)),
+        ),
+    );
+}
