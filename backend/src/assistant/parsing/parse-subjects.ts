@@ -1,0 +1,168 @@
+import { MAX_LIST_LENGTH, type Subject, type Term } from '@quadhop/domain/assistant/query';
+
+import { parsePhrases, singularize, splitWords } from '../text';
+import { COMMON_WORDS } from '../vocabulary/english-words';
+import { DISHES, DRINKS } from '../vocabulary/food-words';
+import { FILLER_WORDS, NEGATIONS, TOPIC_INTRODUCERS } from '../vocabulary/request-words';
+import { CLUE_KEYS, findTopic, getPhraseKey, getTopicVibe } from '../vocabulary/topics';
+import { GAP } from './request-text';
+
+const MAX_PHRASE_WORD_COUNT = 4;
+const MAX_NEGATION_DISTANCE = 7;
+const FILLERS = new Set([...splitWords(FILLER_WORDS), GAP]);
+const NEGATION_PHRASES = new Set(parsePhrases(NEGATIONS));
+const INTRODUCERS = new Set(parsePhrases(TOPIC_INTRODUCERS));
+const FOODS = new Set(parsePhrases(`${DISHES}, ${DRINKS}`).map(singularize));
+const CONJUNCTIONS = new Set(['or', 'and', 'nor', ',']);
+const NEGATION_BOUNDARIES = new Set(['but', 'just', 'only', 'so', 'whats', 'what', ',']);
+const FIRST_PERSON_WORDS = new Set(['i', 'im', 'ive', 'my', 'we', 'our', 'so']);
+
+type Token =
+  | { type: 'term'; text: string; term: Term; isCertain: boolean }
+  | { type: 'negation' | 'filler'; text: string };
+
+export function isFillerWord(word: string): boolean {
+  return FILLERS.has(word) || CONJUNCTIONS.has(word);
+}
+
+function createTermToken(text: string, kind: Term['kind'], value: string, isCertain = true): Token {
+  return { type: 'term', text, term: { kind, value }, isCertain };
+}
+
+function readPhrase(words: string[]): Token | null {
+  const text = words.join(' ');
+  if (NEGATION_PHRASES.has(text)) return { type: 'negation', text };
+  if (words.length === 1 && isFillerWord(text)) return { type: 'filler', text };
+  const topic = findTopic(words);
+  if (topic) return createTermToken(text, 'topic', topic);
+  const key = getPhraseKey(words);
+  const isKnownKeyword = FOODS.has(key) || (CLUE_KEYS.has(key) && !words.some(isFillerWord));
+  if (isKnownKeyword) return createTermToken(text, 'keyword', text);
+  if (words.length > 1) return null;
+  if (/^(?:.|\d\d|.*(?:ly|ed))$/.test(text)) return { type: 'filler', text };
+  return createTermToken(text, 'keyword', text, false);
+}
+
+/** Reads the longest known phrase at each position. */
+function tokenize(text: string): Token[] {
+  const words = text.split(' ').filter(Boolean);
+  const tokens: Token[] = [];
+  while (words.length > 0) {
+    let wordCount = Math.min(MAX_PHRASE_WORD_COUNT, words.length);
+    let token = readPhrase(words.slice(0, wordCount));
+    while (!token) {
+      wordCount -= 1;
+      token = readPhrase(words.slice(0, wordCount));
+    }
+    tokens.push(token);
+    words.splice(0, wordCount);
+  }
+  return tokens;
+}
+
+/** Decides whether the unknown word at `index` names what is wanted, or is only conversation. */
+function isKeywordRequired(tokens: Token[], index: number): boolean {
+  const clauseStartIndex = tokens.slice(0, index).findLastIndex(({ text }) => text === ',') + 1;
+  const precedingWords = tokens.slice(clauseStartIndex, index).map((token) => token.text);
+  const lastWords = precedingWords.filter((word) => word !== 'the').slice(-2);
+  if (INTRODUCERS.has(lastWords.at(-1) ?? '') || INTRODUCERS.has(lastWords.join(' '))) return true;
+  if (lastWords.at(-1) === 'on' && tokens[index - 2]?.type === 'term') return true;
+  if (COMMON_WORDS.has(tokens[index]?.text ?? '')) return false;
+  if (tokens[index + 1]?.type === 'term') return true;
+
+  const hasCertainTerm = tokens.some((token) => token.type === 'term' && token.isCertain);
+  const isAboutMember = precedingWords.some((word) => FIRST_PERSON_WORDS.has(word));
+  const isOwnClause = tokens.slice(index + 1).some(({ text }) => text === ',');
+  return !(isAboutMember && (hasCertainTerm || isOwnClause));
+}
+
+/** Returns the tokens that a negation covers: the next run of terms, with its conjunctions. */
+function findNegatedTokens(tokens: Token[], negationIndex: number): Token[] {
+  const followingTokens = tokens.slice(negationIndex + 1);
+  const startIndex = followingTokens.findIndex(
+    (token) => token.type === 'term' || NEGATION_BOUNDARIES.has(token.text),
+  );
+  const firstToken = followingTokens[startIndex];
+  if (firstToken?.type !== 'term' || startIndex > MAX_NEGATION_DISTANCE) return [];
+  if (tokens[negationIndex]?.text === 'non') return [firstToken];
+
+  const run = followingTokens.slice(startIndex);
+  const isList = run.some(({ text }) => text === 'or' || text === 'nor');
+  const endIndex = run.findIndex((token, index) => {
+    if (token.type === 'term' || token.text === 'about') return false;
+    if (token.text === ',') return !isList;
+    const isArticle = /^(?:an?|any)$/.test(token.text) && run[index - 1]?.text === 'or';
+    return !CONJUNCTIONS.has(token.text) && !isArticle;
+  });
+  return endIndex === -1 ? run : run.slice(0, endIndex);
+}
+
+export function isVibeTerm(term: Term | undefined): boolean {
+  return term?.kind === 'topic' && getTopicVibe(term.value) !== undefined;
+}
+
+/** Splits the terms at each conjunction. In "AI or climate talks", both subjects are talks. */
+function groupSubjects(tokens: Token[]): Subject[] {
+  const groups: Subject[] = [[]];
+  let conjunction: string | null = null;
+  for (const token of tokens) {
+    if (token.type !== 'term') {
+      if (CONJUNCTIONS.has(token.text) && conjunction !== 'or') conjunction = token.text;
+      continue;
+    }
+    const lastTerm = groups.at(-1)?.at(-1);
+    const isSameKind = isVibeTerm(lastTerm) === isVibeTerm(token.term);
+    if (lastTerm && (conjunction === 'or' || (conjunction && isSameKind))) groups.push([]);
+    groups.at(-1)?.push(token.term);
+    conjunction = null;
+  }
+
+  const vibeGroups = groups.filter((group) => group.some(isVibeTerm));
+  const [onlyVibeGroup = []] = vibeGroups.length === 1 ? vibeGroups : [];
+  const sharedTerms = onlyVibeGroup.length > 1 ? onlyVibeGroup.filter(isVibeTerm) : [];
+  return groups
+    .filter((group) => group.length > 0)
+    .map((group) => getUniqueTerms([...group, ...sharedTerms]))
+    .slice(0, MAX_LIST_LENGTH);
+}
+
+export function getUniqueTerms(terms: Term[]): Term[] {
+  return [...new Map(terms.map((term) => [term.value, term])).values()].slice(0, MAX_LIST_LENGTH);
+}
+
+export interface SubjectExtraction {
+  subjects: Subject[];
+  excludedSubjects: Subject[];
+  optionalKeywords: string[];
+}
+
+/** `text` has had its times and places removed. */
+export function parseSubjects(text: string): SubjectExtraction {
+  const tokens = tokenize(text);
+  const negatedRuns = tokens.map((token, index) =>
+    token.type === 'negation' ? findNegatedTokens(tokens, index) : [],
+  );
+  const negatedTokens = new Set(negatedRuns.flat());
+  const optionalTokens = tokens.filter(
+    (token, index) =>
+      token.type === 'term' &&
+      !token.isCertain &&
+      !negatedTokens.has(token) &&
+      !isKeywordRequired(tokens, index),
+  );
+  return {
+    subjects: groupSubjects(
+      tokens.filter((token) => !negatedTokens.has(token) && !optionalTokens.includes(token)),
+    ),
+    excludedSubjects: negatedRuns.flatMap(groupSubjects).slice(0, MAX_LIST_LENGTH),
+    optionalKeywords: optionalTokens.map((token) => token.text).slice(0, MAX_LIST_LENGTH),
+  };
+}
+
+export function isFoodTerm(term: Term): boolean {
+  return FOODS.has(singularize(term.value));
+}
+
+export function isDrinkTerm(term: Term): boolean {
+  return term.value === 'alcohol' || parsePhrases(DRINKS).includes(singularize(term.value));
+}

@@ -1,0 +1,126 @@
+import { MAX_CITATION_COUNT, type Answer } from '@quadhop/domain/assistant/contracts';
+import type { Query } from '@quadhop/domain/assistant/query';
+import { isEventInProgress } from '@quadhop/domain/events/event';
+import { formatCount } from '@quadhop/domain/format-count';
+
+import type { AssistantRequest } from '../assistant-request';
+import { isStatedFree } from '../search/food';
+import type { EventMatch } from '../search/search-events';
+import { describeQuery, describeVenues } from './describe-query';
+import { findWiderRequests } from './wider-requests';
+
+const NO_MATCH_TEXT = 'I found no matching events';
+const BROWSE_SUGGESTION = 'What’s on this week?';
+const MAX_QUOTE_LENGTH = 90;
+const SUGGESTED_VENUE_COUNT = 3;
+
+const EMPTY_ANSWER: Answer = {
+  text: '',
+  citedEventIds: [],
+  reasonByEventId: {},
+  isLocationRequired: false,
+  suggestions: [],
+  query: null,
+};
+
+export function composeOffTopicReply(): Answer {
+  return {
+    ...EMPTY_ANSWER,
+    text: `${NO_MATCH_TEXT}. I can only look up campus events: ask for a topic, a time or a place.`,
+    suggestions: [BROWSE_SUGGESTION],
+  };
+}
+
+/** Suggests the venues that hold the most events, as likely answers. */
+export function composeLocationQuestion(
+  query: Query,
+  isPlaceUnknown: boolean,
+  { venues, events }: AssistantRequest,
+): Answer {
+  const countEvents = (name: string): number =>
+    events.filter((event) => event.venueText === name).length;
+  const suggestions = venues
+    .map(({ name }) => ({ name, eventCount: countEvents(name) }))
+    .sort((first, second) => second.eventCount - first.eventCount)
+    .slice(0, SUGGESTED_VENUE_COUNT)
+    .map(({ name }) => `Near ${name}`);
+  const text = isPlaceUnknown
+    ? 'I don’t know that place. Which campus building is it close to?'
+    : 'Where are you? I can’t see your location, so name a building or a spot on campus.';
+  return { ...EMPTY_ANSWER, text, isLocationRequired: true, suggestions, query };
+}
+
+export function composeNoMatchReply(query: Query, request: AssistantRequest): Answer {
+  const widerRequests = findWiderRequests(query, request);
+  const [closest] = widerRequests;
+  const advice = closest
+    ? `A wider search, for ${describeQuery(closest.query)}, finds ${closest.matchCount}.`
+    : 'Try a broader request, such as what’s on this week.';
+  const otherText = query.offset > 0 ? 'more ' : '';
+  return {
+    ...EMPTY_ANSWER,
+    text: `${NO_MATCH_TEXT}. I looked for ${otherText}${describeQuery(query)}. ${advice}`,
+    suggestions: closest ? widerRequests.map((wider) => wider.message) : [BROWSE_SUGGESTION],
+    query,
+  };
+}
+
+function describeReason({ quote, walkingMinutes }: EventMatch, query: Query): string {
+  const reasons: string[] = [];
+  if (quote) {
+    const isLong = quote.length > MAX_QUOTE_LENGTH;
+    const shortQuote = isLong
+      ? `${quote.slice(0, MAX_QUOTE_LENGTH).replace(/\s\S*$/, '')}…`
+      : quote;
+    reasons.push(`${quote.includes(' ') ? 'Says' : 'Mentions'} “${shortQuote}”`);
+  }
+  if (query.place?.relation === 'near' && walkingMinutes !== null) {
+    const origin = describeVenues(query.place);
+    reasons.push(
+      walkingMinutes === 0 ? `At ${origin}` : `${walkingMinutes} min walk from ${origin}`,
+    );
+  }
+  return reasons.join(' · ');
+}
+
+function describeSelection(citedCount: number, matchCount: number, offset: number): string {
+  if (citedCount === matchCount) return '';
+  if (offset > 0) return `Here ${citedCount === 1 ? 'is the last one' : `are ${citedCount} more`}.`;
+  return `Here are the best ${citedCount}.`;
+}
+
+/** `matches` are ranked, and at least one is at or after `query.offset`. */
+export function composeMatchReply(query: Query, matches: EventMatch[], now: Date): Answer {
+  const endIndex = query.offset + MAX_CITATION_COUNT;
+  const citedMatches = matches
+    .slice(query.offset, endIndex)
+    .sort((first, second) => first.event.startAt.getTime() - second.event.startAt.getTime());
+  const citedEvents = citedMatches.map((match) => match.event);
+  const inProgressCount = citedEvents.filter(
+    (event) => !event.isAllDay && isEventInProgress(event, now),
+  ).length;
+  const inProgressText =
+    citedEvents.length === 1
+      ? 'It’s on now.'
+      : `${inProgressCount} of these ${inProgressCount === 1 ? 'is' : 'are'} on now.`;
+
+  const sentences = [
+    `I found ${formatCount(matches.length, 'match', 'matches')} for ${describeQuery(query)}.`,
+    describeSelection(citedMatches.length, matches.length, query.offset),
+    inProgressCount > 0 ? inProgressText : '',
+    query.isFreeEntry && !citedEvents.some(isStatedFree)
+      ? 'No price is listed, so check the source.'
+      : '',
+  ];
+  const reasons = citedMatches.map(
+    (match) => [match.event.id, describeReason(match, query)] as const,
+  );
+  return {
+    ...EMPTY_ANSWER,
+    text: sentences.filter(Boolean).join(' '),
+    citedEventIds: citedEvents.map((event) => event.id),
+    reasonByEventId: Object.fromEntries(reasons.filter(([, reason]) => reason !== '')),
+    suggestions: matches.length > endIndex ? ['Show more'] : [],
+    query,
+  };
+}

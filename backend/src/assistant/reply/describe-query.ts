@@ -1,0 +1,61 @@
+import type { Place, Query, Subject } from '@quadhop/domain/assistant/query';
+
+import { DEFAULT_WALKING_MINUTES } from '../search/match-place';
+import { getTopicVibe, isFormatTopic } from '../vocabulary/topics';
+
+const MAX_NAMED_VENUE_COUNT = 2;
+
+/** The format comes last, as in "climate + talks". */
+function describeSubject(terms: Subject): string {
+  const isFormat = (value: string): boolean => isFormatTopic(value) || Boolean(getTopicVibe(value));
+  return terms
+    .toSorted((first, second) => Number(isFormat(first.value)) - Number(isFormat(second.value)))
+    .map((term) => (term.kind === 'keyword' ? `“${term.value}”` : term.value))
+    .join(' + ');
+}
+
+function describeSubjects(subjects: Subject[]): string {
+  return subjects.map(describeSubject).join(' or ');
+}
+
+export function describeVenues({ venueNames }: Place): string {
+  if (venueNames.length === 0) return 'you';
+  const otherCount = venueNames.length - MAX_NAMED_VENUE_COUNT;
+  const names = venueNames.slice(0, MAX_NAMED_VENUE_COUNT).join(' or ');
+  return otherCount > 0 ? `${names} and similar places` : names;
+}
+
+function describePlace(place: Place, maxWalkingMinutes: number | null): string {
+  if (place.relation === 'at') return `at ${describeVenues(place)}`;
+  const minutes = maxWalkingMinutes ?? DEFAULT_WALKING_MINUTES;
+  return `within ${minutes} minutes’ walk of ${describeVenues(place)}`;
+}
+
+function describeWhat({ subjects, isFreeFood, isFreeEntry, meal }: Query): string {
+  const subjectText = describeSubjects(subjects);
+  const freeFoodText = `free ${meal ?? 'food'}`;
+  if (isFreeFood) return subjectText ? `${subjectText} with ${freeFoodText}` : freeFoodText;
+  const mealText = meal ? ` for ${meal}` : '';
+  return `${isFreeEntry ? 'free ' : ''}${subjectText || 'events'}${mealText}`;
+}
+
+/** "free food tonight within 10 minutes’ walk of Old Union, leaving out parties" */
+export function describeQuery(query: Query): string {
+  const { period, hours, place, excludedPlace } = query;
+  const included = [
+    describeWhat(query),
+    period?.label,
+    hours?.label,
+    place && describePlace(place, query.maxWalkingMinutes),
+  ];
+  const excluded = [
+    describeSubjects(query.excludedSubjects),
+    query.excludedPeriod && `anything ${query.excludedPeriod.label}`,
+    query.excludedHours && `anything ${query.excludedHours.label}`,
+    excludedPlace && `anything ${describePlace(excludedPlace, null)}`,
+  ].filter(Boolean);
+  const includedText = included.filter(Boolean).join(' ');
+  return excluded.length > 0
+    ? `${includedText}, leaving out ${excluded.join(' and ')}`
+    : includedText;
+}

@@ -1,0 +1,116 @@
+import type { Meal } from '@quadhop/domain/assistant/query';
+import { getLocalTime } from '@quadhop/domain/time/campus-time';
+
+import type { SearchableEvent } from '../assistant-request';
+import { compileList, createListPattern, normalizeText } from '../text';
+import * as words from '../vocabulary/food-words';
+import { getEventText } from './event-text';
+
+/** Splits at sentence ends, but not inside "11:45 a.m." or "$4.50". */
+const CLAUSE_SEPARATOR = /(?<![ap]\.m)[.!?](?=\s|$)|[;\n|()]|, but /i;
+const PRICE_PATTERN = /\$\s?[1-9]|\b\d+ (?:dollars|bucks)\b/;
+const PRIZE_PATTERN =
+  /\$[\d,.]+k? (?:\w+ )?(?:prize|gift|grant|award|stipend|million|billion)|(?:win|prizes? of|up to) \$[\d,.]+/g;
+const NO_COST_PATTERN = createListPattern(words.NO_COST_PHRASES);
+const FREE_ENTRY_PATTERN = createListPattern(words.FREE_ENTRY_PHRASES);
+const NO_OFFER_PATTERN = createListPattern(words.NO_OFFER_PHRASES);
+const FOOD_SUBJECT_PATTERN = createListPattern(words.FOOD_SUBJECT_PHRASES);
+const OFFER_PHRASE_PATTERN = createListPattern(words.OFFER_PHRASES);
+const FREE = `(?<!${compileList(words.NOT_COST_FREE_PREFIXES)} )\\bfree\\b(?! (?:admission|entry|speech|will|time|range|throw))`;
+const FREE_PATTERN = new RegExp(FREE);
+
+interface OfferPatterns {
+  mention: RegExp;
+  free: RegExp;
+  provided: RegExp;
+  invited: RegExp;
+}
+
+function createOfferPatterns(foodList: string): OfferPatterns {
+  const food = `\\b${compileList(foodList)}(?:e?s)?\\b`;
+  return {
+    mention: new RegExp(food),
+    free: new RegExp(`${FREE}(?: (?!to\\b|for\\b|with\\b)[\\w&]+,?){0,3} ${food}`),
+    provided: new RegExp(`${food}.{0,60}\\b${compileList(words.OFFER_SUFFIXES)}\\b`),
+    invited: new RegExp(
+      `\\b${compileList(words.OFFER_PREFIXES)}\\b.{0,50}${food}|\\bover (?:\\w+ )?${food}`,
+    ),
+  };
+}
+
+const FOOD_PATTERNS = createOfferPatterns(`${words.GENERAL_FOODS}, ${words.DISHES}`);
+const FOOD_OR_DRINK_PATTERNS = createOfferPatterns(
+  `${words.GENERAL_FOODS}, ${words.DISHES}, ${words.DRINKS}`,
+);
+
+const MEAL_RULES: Record<Meal, { pattern: RegExp; startHour: number; endHour: number }> = {
+  breakfast: { pattern: /\b(?:breakfast|brunch)/, startHour: 5, endHour: 11 },
+  lunch: { pattern: /\b(?:lunch|brunch)/, startHour: 11, endHour: 14 },
+  dinner: { pattern: /\b(?:dinner|supper)/, startHour: 17, endHour: 21 },
+};
+
+export function hasPrice(event: SearchableEvent): boolean {
+  const { title, description } = getEventText(event);
+  return PRICE_PATTERN.test(`${title}\n${description}`.replace(PRIZE_PATTERN, ''));
+}
+
+export function isStatedFree(event: SearchableEvent): boolean {
+  const { title, description } = getEventText(event);
+  const text = `${title}\n${description}`;
+  if (FREE_ENTRY_PATTERN.test(text) || NO_COST_PATTERN.test(text)) return true;
+  return FREE_PATTERN.test(event.vibe === 'talk' ? description : text) && !hasPrice(event);
+}
+
+function isOffer(clause: string, patterns: OfferPatterns, isTalkTitle: boolean): boolean {
+  if (!patterns.mention.test(clause)) return OFFER_PHRASE_PATTERN.test(clause);
+  if (PRICE_PATTERN.test(clause) || NO_OFFER_PATTERN.test(clause)) return false;
+  if (FOOD_SUBJECT_PATTERN.test(clause))
+    return /\b(?:will be|is|are) (?:provided|served)\b/.test(clause);
+  // A talk can be titled "Who Pays for Free Lunch", so its title must say more than that.
+  if (isTalkTitle) return /\b(?:provided|served)\b|(?:^|with |[+&,:-] ?)free \w+$/.test(clause);
+  return [patterns.free, patterns.provided, patterns.invited].some((pattern) =>
+    pattern.test(clause),
+  );
+}
+
+/** Returns the clause in which the event offers food at no cost, in the host's own words. */
+export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolean): string | null {
+  const patterns = includesDrinks ? FOOD_OR_DRINK_PATTERNS : FOOD_PATTERNS;
+  const { title, description } = getEventText(event);
+  const text = `${title}\n${description}`;
+  const hasFoodWord = patterns.mention.test(text);
+  if (!hasFoodWord && event.vibe !== 'food' && !OFFER_PHRASE_PATTERN.test(text)) return null;
+
+  const titleClauses = event.title.split(CLAUSE_SEPARATOR);
+  const clauses = [...event.description.split(CLAUSE_SEPARATOR), ...titleClauses].map((clause) =>
+    clause.trim(),
+  );
+  // Food that comes with a paid ticket is not free, unless the event says that it is.
+  const isPaid = hasPrice(event) || /\b(?:meal swipe|meal plan|dining dollars)\b/.test(text);
+  const offer = clauses.find((clause, index) => {
+    const normalizedClause = normalizeText(clause);
+    const isTalkTitle = event.vibe === 'talk' && index >= clauses.length - titleClauses.length;
+    const isCostStated =
+      patterns.free.test(normalizedClause) || NO_COST_PATTERN.test(normalizedClause);
+    return (!isPaid || isCostStated) && isOffer(normalizedClause, patterns, isTalkTitle);
+  });
+  if (offer !== undefined) return offer;
+
+  const isFoodTheEvent =
+    event.vibe === 'food' && (hasFoodWord || !FOOD_OR_DRINK_PATTERNS.mention.test(text));
+  if (!isFoodTheEvent || isPaid || NO_OFFER_PATTERN.test(text)) return null;
+  return (
+    clauses.find((clause) => {
+      const normalizedClause = normalizeText(clause);
+      return NO_COST_PATTERN.test(normalizedClause) || FREE_PATTERN.test(normalizedClause);
+    }) ?? null
+  );
+}
+
+/** An event has a meal when it names that meal or starts at that time of day. */
+export function hasMeal(event: SearchableEvent, meal: Meal): boolean {
+  const { title, description } = getEventText(event);
+  const { pattern, startHour, endHour } = MEAL_RULES[meal];
+  const hour = getLocalTime(event.startAt).minuteOfDay / 60;
+  return pattern.test(`${title}\n${description}`) || (hour >= startHour && hour < endHour);
+}

@@ -1,0 +1,50 @@
+import { normalizeSearchText } from '@quadhop/domain/events/event-filters';
+
+/** Returns the form in which requests, events and the vocabulary are compared. */
+export function normalizeText(text: string): string {
+  return normalizeSearchText(text)
+    .replaceAll("'", '')
+    .replace(/(?<=[a-z])-(?=[a-z])/g, ' ')
+    .replace(/(?<=[a-z]{2})(?=\d{2})/g, ' ');
+}
+
+export function splitWords(text: string): string[] {
+  return text.match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** Splits a comma-separated vocabulary list into normalized phrases. */
+export function parsePhrases(list = ''): string[] {
+  return list
+    .split(',')
+    .map((phrase) => normalizeText(phrase).trim().replace(/\s+/g, ' '))
+    .filter(Boolean);
+}
+
+export function escapeRegExp(text: string): string {
+  return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+}
+
+/** Returns a regular expression group that matches any of `phrases`, the longest first. */
+export function joinAlternatives(phrases: string[]): string {
+  const sortedPhrases = phrases.toSorted((first, second) => second.length - first.length);
+  return `(?:${sortedPhrases.map(escapeRegExp).join('|')})`;
+}
+
+/** Returns a regular expression group that matches any phrase of a comma-separated list. */
+export function compileList(list: string): string {
+  return joinAlternatives(parsePhrases(list));
+}
+
+/** Matches any phrase of a comma-separated list, as whole words. */
+export function createListPattern(list: string, flags = ''): RegExp {
+  return new RegExp(`\\b${compileList(list)}\\b`, flags);
+}
+
+/** Only plurals are reduced: a stemmer would also equate "organ" with "organization". */
+export function singularize(word: string): string {
+  if (word.length <= 3) return word;
+  return word
+    .replace(/(?<=..)(?:ies|ie)$/, 'y')
+    .replace(/(?<=ss|sh|ch|x)es$/, '')
+    .replace(/(?<!s)s$/, '');
+}

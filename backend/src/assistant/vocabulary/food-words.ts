@@ -1,0 +1,75 @@
+/** Comma-separated lists. Foods also match their plural. */
+
+export const GENERAL_FOODS = `food, meal, snack, refreshment, breakfast, brunch, lunch, luncheon,
+  dinner, supper, appetizer, bite, treat, dessert, sweets, buffet, feast, catering, eats, grub,
+  leftovers, hors doeuvres, munchies, ingredient, nibbles, baked goods, samples`;
+
+export const DISHES = `pizza, slice, taco, burrito, quesadilla, nacho, tamale, empanada, pupusa,
+  sandwich, sandwiches, wraps, subs, salad, soup, chili, burger, hot dog, sliders, wings, fries, bbq,
+  barbecue, chicken, pasta, lasagna, noodle, ramen, pho, sushi, poke, dumpling, bao, dim sum,
+  potsticker, spring roll, fried rice, curry, curries, samosa, biryani, dosa, naan, falafel, shawarma,
+  gyro, kebab, skewer, hummus, banh mi, pad thai, bibimbap, bagel, donut, doughnut, muffin, pastry,
+  pastries, croissant, scone, pancake, waffle, crepe, eggs, bacon, cereal, oatmeal, granola, yogurt,
+  toast, fruit, cookie, brownie, cake, cupcake, pie, churro, mochi, candy, chocolate, smores,
+  ice cream, gelato, sundae, popsicle, froyo, popcorn, chips, pretzel, cheese, charcuterie, bread,
+  boba, milk tea, bubble tea, smoothie, acai, challah, latke, chipotle, panda express, in n out,
+  produce, groceries, musubi, bento, paella, scoop`;
+
+/** Free drinks count as free food only for a request that names them. */
+export const DRINKS = `coffee, tea, chai, espresso, latte, matcha, cocoa, cider, lemonade, juice,
+  soda, drink, beverage, beer, wine, cold brew`;
+
+/** Follows a food to say that it is offered: "pizza will be provided". */
+export const OFFER_SUFFIXES = `provided, served, supplied, included, catered, offered, available,
+  on us, on the house, to follow, follows, will follow, following the, afterward, afterwards,
+  after the talk, while supplies last, while they last, while it lasts, until they run out,
+  until it runs out, until we run out, at no charge, at no cost, free of charge, for free, is free,
+  are free, all free, complimentary, covered, courtesy of, sponsored by, for all, for everyone,
+  for attendees, for the first, for those who, for anyone, for every, for participants,
+  for volunteers, with rsvp, our treat, on hand, up for grabs, will be there, arrives, await, awaits,
+  both days, beforehand, handed out, given out, given away, paid for, costs nothing, cost nothing,
+  first come, to keep you, gratis, no charge, no cost, set out, laid out`;
+
+/** Precedes a food to say that it is offered: "join us for lunch". */
+export const OFFER_PREFIXES = `complimentary, we provide, well provide, will provide, provides,
+  we supply, well supply, supplies the, well have, we will have, we have, weve got, well bring,
+  we bring, we will bring, is bringing, are bringing, there will be, therell be, handing out,
+  hands out, hand out, giving away, gives away, giving out, passing out, join us for, stop by for,
+  swing by for, drop by for, drop in for, come for, come by for, stay for, stick around for, enjoy,
+  enjoying, grab, help yourself to, include, includes, serving, serves, we serve, well serve,
+  treat you to, treats you to, treating, is buying, are buying, were buying, we buy, we cover,
+  is covering, fueled by, followed by, catered, plenty of, expect, get a free, gets a, comes with,
+  we order, were ordering, no cost, fuel up`;
+
+/** Says that food is offered without naming a food. */
+export const OFFER_PHRASES = `feed you, feeds you, feeding everyone, eat for free, eat free,
+  eats free, reception to follow, reception follows, reception will follow, reception following,
+  followed by a reception, light reception, catered reception, reception afterward, come hungry`;
+
+export const NO_COST_PHRASES = `no fee, no charge, no cost, free of charge, on us, on the house,
+  for free, is free, its free, are free, all free, totally free, completely free, free for, free to,
+  free with, free and open, complimentary, costs nothing, nothing to pay, free event`;
+
+export const FREE_ENTRY_PHRASES = `free admission, free entry, get in free, no cover, admission free,
+  free concert, free class, free show, free screening, free workshop, free tickets`;
+
+/** In the same clause as a food, says that the food is not free. */
+export const NO_OFFER_PHRASES = `for sale, sale, sell, sells, selling, sold, purchase, purchased,
+  buy your, to buy, can buy, pay, priced, prices, cash, venmo, concessions, meal swipe, swipe,
+  meal plan, dining dollars, your own, byo, bring a, bring your, bring some, bring lunch, pack a,
+  potluck, not provided, not be provided, not served, not be served, not included, not allowed,
+  not permitted, no food, no outside, no refreshments, no snacks, no lunch, no dinner, no meal,
+  no free, isnt provided, arent provided, wont be, eat before, eat beforehand, donate, donation,
+  donations, fundraiser, invitation only, vendors, discount, dollars`;
+
+/** In the same clause as a food, says that the food is the subject and not an offer. */
+export const FOOD_SUBJECT_PHRASES = `policy, policies, debate, debates, economist, economists,
+  economics, insecurity, food system, food systems, food security, food waste, food bank, food drive,
+  food choices, food access, school meal, school meals, school lunch, school lunches, theorem,
+  such thing, research on, study of, history of, examines, examine, explores, discusses, argues, diet,
+  nutrition, recipes, shelter, families in need, low income, unhoused, homeless, seniors,
+  food for thought`;
+
+/** "Gluten-free" and "feel free" do not mean free of charge. */
+export const NOT_COST_FREE_PREFIXES = `gluten, dairy, nut, sugar, fat, meat, alcohol, caffeine, soy,
+  allergen, guilt, stress, substance, cruelty, cage, feel, phone, screen, judgment, car, hands`;
