@@ -44,9 +44,10 @@ describe('inviteCoHost', () => {
     ]);
   });
 
-  it('queues no e-mail for an invitee who blocked the host', async () => {
+  it('declines without an e-mail for an invitee who blocked the host', async () => {
     const { user } = await createTestMember(host, { blockedUserIds: ['host'] });
     await inviteCoHost({ eventId, email: user.email }, host);
+    expect(await readField(host, 'coHostInvites', 'status')).toEqual(['declined']);
     expect(await readField(host, 'notificationJobs', 'subject')).toEqual([]);
   });
 

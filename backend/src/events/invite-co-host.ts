@@ -69,11 +69,13 @@ export async function inviteCoHost(
   }
   assertBelowCoHostLimit(event);
 
+  // To the host, a block looks like any other decline.
+  const isBlocked = invitee.blockedUserIds.includes(context.uid);
   const invite: CoHostInvite = {
     id: getInviteId(eventId, invitee.id),
     eventId,
     inviteeId: invitee.id,
-    status: 'pending',
+    status: isBlocked ? 'declined' : 'pending',
     createdAt: context.now,
   };
   await retryOnConflict(async () => {
@@ -85,8 +87,7 @@ export async function inviteCoHost(
     } else {
       batch.create(snapshot.ref, getDocumentData(invite));
     }
-    // The response is the same for an invitee who blocked the host, so it does not reveal the block.
-    if (!invitee.blockedUserIds.includes(context.uid)) {
+    if (!isBlocked) {
       const hostName = context.user.displayName ?? 'A member';
       stageNotification(context, batch, [invitee.id], createInviteContent(event, hostName));
     }

@@ -1,4 +1,5 @@
 import type { CampusEvent } from '@quadhop/domain/events/event';
+import { getVenueName } from '@quadhop/domain/events/event-text';
 import { collapseWhitespace } from '@quadhop/domain/hosting/event-details';
 import { formatAbsoluteSchedule } from '@quadhop/domain/hosting/format-schedule';
 
@@ -11,7 +12,7 @@ function createContent(subject: string, paragraphs: string[]): NotificationConte
 }
 
 function formatTimeAndVenue(event: CampusEvent): string {
-  return [formatAbsoluteSchedule(event), event.venueText].filter(Boolean).join(' · ');
+  return `${formatAbsoluteSchedule(event)} · ${getVenueName(event)}`;
 }
 
 export function createCancellationContent(event: CampusEvent): NotificationContent {

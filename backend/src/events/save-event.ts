@@ -5,7 +5,7 @@ import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import { isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
 import type { saveEventContract } from '@quadhop/domain/hosting/contracts';
-import { PINNED_VENUE_TEXT, type EventDetails } from '@quadhop/domain/hosting/event-details';
+import type { EventDetails } from '@quadhop/domain/hosting/event-details';
 import { assertDetailsApplicable } from '@quadhop/domain/hosting/save-rules';
 import { HOUR_MS } from '@quadhop/domain/time/durations';
 import { venueSchema } from '@quadhop/domain/venues/venue';
@@ -34,7 +34,7 @@ type VenueFields = Pick<EventDetails, 'venueId' | 'venueText' | 'lat' | 'lng'>;
 /** A known venue's name and coordinates come from its document, never from the request. */
 async function resolveVenue({ db }: MemberContext, details: EventDetails): Promise<VenueFields> {
   const { venueId, venueText, lat, lng } = details;
-  if (venueId === null) return { venueId, venueText: venueText || PINNED_VENUE_TEXT, lat, lng };
+  if (venueId === null) return { venueId, venueText: venueText || null, lat, lng };
   const venue = parseDocument(venueSchema, await db.doc(`venues/${venueId}`).get());
   if (!venue) throw new AppError('venueNotFound', `venue ${venueId} does not exist`);
   return { venueId, venueText: venue.name, lat: venue.lat, lng: venue.lng };

@@ -15,6 +15,7 @@ export const HOSTING_ERROR_MESSAGES = {
   inviteToHiddenEvent: 'You can’t invite co-hosts while this event is hidden.',
   inviteNotFound: 'This invitation is no longer open.',
   coHostLimitReached: `An event can have at most ${MAX_CO_HOST_COUNT} co-hosts.`,
+  songSearchFailed: 'Apple Music didn’t answer. Check your connection and try again.',
   imageTooLarge: 'That image is too large. Choose another.',
   imageTypeUnsupported: 'That file isn’t an image we can use. Choose another.',
   imageUnavailable: 'That image is no longer available. Add it again.',

@@ -15,7 +15,6 @@ import { imageUrlSchema } from './image';
 
 export const MAX_VENUE_TEXT_LENGTH = 120;
 export const MAX_CAPACITY = 100_000;
-export const PINNED_VENUE_TEXT = 'Pinned location';
 
 const APPLE_MUSIC_URL_PATTERN = /^https:\/\/(music|itunes)\.apple\.com\//;
 const CAPACITY_MESSAGE = 'Enter a whole number from 1 to 100,000.';

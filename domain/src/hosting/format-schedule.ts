@@ -1,13 +1,8 @@
-import type { CampusEvent } from '../events/event';
+import { formatEventHours, type EventTimes } from '../events/event-text';
 import { getLocalDate } from '../time/campus-time';
-import { formatDate, formatTime, formatTimeRange } from '../time/format-time';
-
-type Schedule = Pick<CampusEvent, 'startAt' | 'endAt' | 'isAllDay' | 'isEndTimeKnown'>;
+import { formatDate } from '../time/format-time';
 
 /** "Fri, Jan 15 · 8:00 – 10:30 PM". It never says "Today", so it stays true in mail and links. */
-export function formatAbsoluteSchedule(event: Schedule): string {
-  const dateText = formatDate(getLocalDate(event.startAt));
-  if (event.isAllDay) return `${dateText} · All day`;
-  if (!event.isEndTimeKnown) return `${dateText} · ${formatTime(event.startAt)}`;
-  return `${dateText} · ${formatTimeRange(event.startAt, event.endAt)}`;
+export function formatAbsoluteSchedule(event: EventTimes): string {
+  return `${formatDate(getLocalDate(event.startAt))} · ${formatEventHours(event)}`;
 }
