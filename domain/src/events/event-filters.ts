@@ -78,6 +78,15 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
+/** Returns one pattern for each term. A Latin term matches at the start of a word. */
+function getSearchPatterns(searchText: string): RegExp[] {
+  const terms = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
+  return terms.map((term) => {
+    const escapedTerm = term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+    return new RegExp(/^\w/.test(term) ? `\\b${escapedTerm}` : escapedTerm);
+  });
+}
+
 const searchTextByEvent = new WeakMap<CampusEvent, string>();
 
 function getSearchText(event: CampusEvent): string {
@@ -102,7 +111,7 @@ export function filterEvents(
 ): CampusEvent[] {
   const timeWindow = filters.time && getFilterWindow(filters.time, now);
   const maxWalkingMinutes = location && filters.maxWalkingMinutes;
-  const searchTerms = normalizeSearchText(filters.searchText).split(/\s+/).filter(Boolean);
+  const searchPatterns = getSearchPatterns(filters.searchText);
 
   return events.filter((event) => {
     if (hasEventEnded(event, now)) return false;
@@ -113,6 +122,6 @@ export function filterEvents(
       const walkingMinutes = getEventWalkingMinutes(event, location);
       if (walkingMinutes === null || walkingMinutes > maxWalkingMinutes) return false;
     }
-    return searchTerms.every((term) => getSearchText(event).includes(term));
+    return searchPatterns.every((pattern) => pattern.test(getSearchText(event)));
   });
 }

@@ -5,7 +5,8 @@ import { isEventFull, isEventInProgress, type CampusEvent } from './event';
 
 const LOW_SPOT_COUNT = 20;
 
-export type EventTimes = Pick<CampusEvent, 'startAt' | 'endAt' | 'isAllDay' | 'isEndTimeKnown'>;
+export type EventTimes = Pick<CampusEvent, 'startAt' | 'endAt' | 'isAllDay' | 'isEndTimeKnown'> &
+  Partial<Pick<CampusEvent, 'status'>>;
 type Attendance = Pick<CampusEvent, 'rsvpCount' | 'capacity'>;
 
 /** "All day", "8:00 PM" when the end is unknown, or "8:00 – 10:30 PM" */
@@ -22,7 +23,7 @@ export function formatEventDay(event: EventTimes, now: Date): string {
 }
 
 export function isTimedEventInProgress(event: EventTimes, now: Date): boolean {
-  return !event.isAllDay && isEventInProgress(event, now);
+  return event.status !== 'cancelled' && !event.isAllDay && isEventInProgress(event, now);
 }
 
 /** "Now · until 7:30 PM" while in progress; otherwise the hours, after the day if `isDayShown`. */
