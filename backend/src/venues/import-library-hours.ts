@@ -19,8 +19,8 @@ const configSchema = z.object({ LIBRARY_HOURS_URL: httpUrlSchema.or(z.literal(''
 
 export interface LibraryHoursSummary {
   updatedIds: string[];
-  /** Libraries that the service or the `venues` collection lacks. */
-  missingNames: string[];
+  /** Libraries with no venue, or with no readable week in the response. They stay as they were. */
+  skippedNames: string[];
 }
 
 /** Returns null when the deployment has not enabled the import. */
@@ -42,13 +42,13 @@ export async function importLibraryHours(
   const hoursSource = new URL('.', serviceUrl).href;
 
   const venues = await readVenues(context);
-  const summary: LibraryHoursSummary = { updatedIds: [], missingNames: [] };
+  const summary: LibraryHoursSummary = { updatedIds: [], skippedNames: [] };
   const batch = context.db.batch();
   for (const [name, venueId] of VENUE_ID_BY_LIBRARY_NAME) {
     const venue = venues.find(({ id }) => id === venueId);
     const hours = hoursByName.get(name);
     if (!venue || hours === undefined) {
-      summary.missingNames.push(name);
+      summary.skippedNames.push(name);
       continue;
     }
     // Hours that an operator entered stay while the service publishes none.

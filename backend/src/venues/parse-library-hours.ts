@@ -35,7 +35,7 @@ const daySchema = z.union([
 type LibraryDay = z.infer<typeof daySchema>;
 
 const librarySchema = z.object({
-  attributes: z.object({ name: z.string(), hours: z.array(daySchema).catch([]) }),
+  attributes: z.object({ name: z.string(), hours: z.array(daySchema) }),
 });
 const responseSchema = z.object({ data: z.array(librarySchema.nullable().catch(null)) });
 
@@ -45,32 +45,33 @@ function formatCloseTime(closesAt: Date): string {
   return formatClockTime(minuteOfDay === MINUTES_PER_DAY - 1 ? 0 : minuteOfDay);
 }
 
-/**
- * Returns null unless all seven days are given and one is open: the service also reports a day
- * that nobody entered as closed.
- */
-function getWeekPeriods(days: LibraryDay[], firstDate: LocalDate): OpeningPeriod[] | null {
-  const periods: OpeningPeriod[] = [];
-  for (let dayOffset = 0; dayOffset < DAYS_PER_WEEK; dayOffset += 1) {
-    const date = addDays(firstDate, dayOffset);
-    const entries = days.filter((entry) => entry.day === date);
-    if (entries.length === 0) return null;
-    for (const entry of entries) {
-      if (entry.closed) continue;
-      const open = formatClockTime(getLocalTime(entry.opens_at).minuteOfDay);
-      periods.push({ day: getWeekday(date), open, close: formatCloseTime(entry.closes_at) });
-    }
-  }
-  return periods.length > 0 ? periods.sort((first, second) => first.day - second.day) : null;
+function getPeriods(entry: LibraryDay): OpeningPeriod[] {
+  if (entry.closed) return [];
+  const open = formatClockTime(getLocalTime(entry.opens_at).minuteOfDay);
+  return [{ day: getWeekday(entry.day), open, close: formatCloseTime(entry.closes_at) }];
 }
 
-/** Returns the hours of the seven days from `firstDate`, by library name. */
+/**
+ * Returns the hours of the seven days from `firstDate`, by library name. A library that lacks one
+ * of the days is left out. A week with no open day is null, because the service also reports a day
+ * that nobody entered as closed.
+ */
 export function parseLibraryHours(
   bytes: Buffer,
   firstDate: LocalDate,
 ): Map<string, OpeningPeriod[] | null> {
   const result = responseSchema.safeParse(JSON.parse(bytes.toString()));
   if (!result.success) throw new Error('the library hours response has no "data" array');
-  const libraries = result.data.data.flatMap((library) => library?.attributes ?? []);
-  return new Map(libraries.map(({ name, hours }) => [name, getWeekPeriods(hours, firstDate)]));
+
+  const dates = Array.from({ length: DAYS_PER_WEEK }, (_, offset) => addDays(firstDate, offset));
+  const hoursByName = new Map<string, OpeningPeriod[] | null>();
+  for (const { name, hours } of result.data.data.flatMap((library) => library?.attributes ?? [])) {
+    if (!dates.every((date) => hours.some((entry) => entry.day === date))) continue;
+    const periods = hours
+      .filter((entry) => dates.includes(entry.day))
+      .flatMap(getPeriods)
+      .sort((first, second) => first.day - second.day);
+    hoursByName.set(name, periods.length > 0 ? periods : null);
+  }
+  return hoursByName;
 }

@@ -1,4 +1,4 @@
-const CONTENT_LINE_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|[^":;])*)*):(.*)$/s;
+const CONTENT_LINE_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|[^":;])*)*):(.*)$/;
 const TZID_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)"|([^;]*))/i;
 
 export interface Property {
@@ -34,7 +34,8 @@ export function getTzid(property: Property): string | undefined {
 /** Lines are unfolded before decoding, because a fold can fall inside a UTF-8 sequence. */
 function getUnfoldedText(bytes: Buffer): string {
   const unfoldedBytes = Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1');
-  return new TextDecoder().decode(unfoldedBytes);
+  // `node-ical` drops a property that holds a Unicode line separator, so each becomes an escape.
+  return new TextDecoder().decode(unfoldedBytes).replace(/[\u2028\u2029]/g, '\\n');
 }
 
 /** Returns the lines between each `BEGIN:<name>` and the next BEGIN or END of that name. */
