@@ -3,7 +3,7 @@ import { readTable, type GtfsArchive } from './gtfs-archive';
 import { requireGtfsDate } from './gtfs-values';
 import type { Service } from './schedule';
 
-const WEEKDAY_COLUMNS = [
+export const WEEKDAY_COLUMNS = [
   'sunday',
   'monday',
   'tuesday',
