@@ -50,5 +50,6 @@ export async function askAssistant(
     location,
     now: context.now,
   });
-  return { ...answer, usage: await countMessage(context, requestHash) };
+  await countMessage(context, requestHash);
+  return answer;
 }

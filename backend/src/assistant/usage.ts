@@ -48,19 +48,18 @@ export async function assertMessageAllowed(
 }
 
 /** Counts the request once, however often it is retried, or throws `assistantLimitReached`. */
-export function countMessage(context: MemberContext, requestHash: string): Promise<Usage> {
+export function countMessage(context: MemberContext, requestHash: string): Promise<void> {
   return retryOnConflict(async () => {
     const { snapshot, usage, requestHashes } = await readUsage(context, requestHash);
-    if (requestHashes.includes(requestHash)) return usage;
+    if (requestHashes.includes(requestHash)) return;
 
-    const nextUsage = { ...usage, messageCount: usage.messageCount + 1 };
     const data = {
-      ...nextUsage,
+      date: usage.date,
+      messageCount: usage.messageCount + 1,
       requestHashes: [...requestHashes, requestHash],
       expiresAt: addMilliseconds(context.now, RETENTION_MS),
     };
     if (snapshot.exists) await snapshot.ref.update(data, { lastUpdateTime: snapshot.updateTime });
     else await snapshot.ref.create(data);
-    return nextUsage;
   });
 }

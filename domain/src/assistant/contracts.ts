@@ -4,7 +4,6 @@ import type { Contract } from '../contract';
 import { coordinatesSchema } from '../geo/distance';
 import { idSchema } from '../schemas';
 import { querySchema } from './query';
-import { usageSchema } from './usage';
 
 export const MAX_MESSAGE_LENGTH = 500;
 export const MAX_EVENT_ID_COUNT = 1000;
@@ -33,5 +32,5 @@ export const askAssistantContract = {
     eventIds: z.array(idSchema).max(MAX_EVENT_ID_COUNT),
     location: coordinatesSchema.nullish(),
   }),
-  responseSchema: answerSchema.extend({ usage: usageSchema }),
+  responseSchema: answerSchema,
 } satisfies Contract;
