@@ -63,9 +63,11 @@ export function AllDayRow({ events, isExpanded, onPress }: AllDayRowProps): Reac
         <IconTile name="sunny-outline" />
         <View style={styles.allDayText}>
           <AppText variant="label">{title}</AppText>
-          <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
-            {events.map((event) => event.title).join(', ')}
-          </AppText>
+          {!isExpanded && (
+            <AppText variant="footnote" color="textSecondary" numberOfLines={1}>
+              {events.map((event) => event.title).join(', ')}
+            </AppText>
+          )}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
       </Touchable>

@@ -1,4 +1,3 @@
-import { AppError } from '@quadhop/domain/errors/app-error';
 import {
   collection,
   doc,
@@ -19,6 +18,7 @@ import {
 import type * as z from 'zod';
 
 import type { CollectionQuery, Database, DocumentQuery, Observer, Unsubscribe } from '../database';
+import { rejectAfterTimeout } from '../reject-after-timeout';
 import { throwAppError, toAppError } from './firebase-error';
 
 const DISCONNECT_TIMEOUT_MS = 5000;
@@ -123,18 +123,6 @@ function subscribeToDocument<T>(
   };
 }
 
-/** A direct write stays pending for as long as the server is unreachable. */
-function rejectAfterTimeout(write: Promise<void>): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const timeoutId = setTimeout(
-      () =>
-        reject(new AppError('unreachable', `write not confirmed within ${WRITE_TIMEOUT_MS} ms`)),
-      WRITE_TIMEOUT_MS,
-    );
-    write.then(resolve, reject).finally(() => clearTimeout(timeoutId));
-  });
-}
-
 export function createFirestoreDatabase(firestore: Firestore): Database {
   return {
     subscribeToQuery: (source, observer) => subscribeToQuery(firestore, source, observer),
@@ -143,7 +131,11 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
       const snapshot = await getDocsFromServer(buildQuery(firestore, source)).catch(throwAppError);
       return snapshot.docs.flatMap((document) => parseDocument(source.schema, document) ?? []);
     },
+    // A direct write stays pending for as long as the server is unreachable.
     updateUser: (uid, update) =>
-      rejectAfterTimeout(updateDoc(doc(firestore, 'users', uid), update).catch(throwAppError)),
+      rejectAfterTimeout(
+        updateDoc(doc(firestore, 'users', uid), update).catch(throwAppError),
+        WRITE_TIMEOUT_MS,
+      ),
   };
 }
