@@ -1,7 +1,10 @@
+import { deleteAccountContract } from '@quadhop/domain/accounts/contracts';
 import { FUNCTIONS_REGION } from '@quadhop/domain/campus';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 
+import { defineMemberCallable } from '../platform/callable';
 import { createServerContext } from '../platform/context';
+import { deleteAccount as handleDeleteAccount } from './delete-account';
 import { syncProfile } from './sync-profile';
 
 export const mirrorProfile = onDocumentWritten(
@@ -11,3 +14,7 @@ export const mirrorProfile = onDocumentWritten(
     await syncProfile(createServerContext(), params.uid);
   },
 );
+
+export const deleteAccount = defineMemberCallable(deleteAccountContract, handleDeleteAccount, {
+  timeoutSeconds: 300,
+});

@@ -4,7 +4,7 @@ import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import type { ErrorCode } from '@quadhop/domain/errors/error-messages';
 import type { createPassContract } from '@quadhop/domain/passes/contracts';
-import type { Pass } from '@quadhop/domain/passes/pass';
+import { createActivePass } from '@quadhop/domain/passes/pass';
 import { PASS_TOKEN_BYTE_COUNT } from '@quadhop/domain/passes/pass-code';
 import {
   getRsvpAvailability,
@@ -65,16 +65,7 @@ async function writePass(
   }
 
   if (availability !== 'open') throw createRefusal(eventId, availability);
-  const newPass: Pass = {
-    id: passSnapshot.id,
-    eventId,
-    userId: uid,
-    tokenHash,
-    status: 'active',
-    usedAt: null,
-    scanId: null,
-    createdAt: now,
-  };
+  const newPass = createActivePass(eventId, uid, tokenHash, now);
   const batch = db.batch().create(passSnapshot.ref, getDocumentData(newPass));
   if (event.rsvpCount !== null) {
     batch.update(

@@ -20,3 +20,16 @@ export type Pass = z.infer<typeof passSchema>;
 export function getPassId(eventId: string, uid: string): string {
   return `${eventId}_${uid}`;
 }
+
+export function createActivePass(eventId: string, uid: string, tokenHash: string, now: Date): Pass {
+  return {
+    id: getPassId(eventId, uid),
+    eventId,
+    userId: uid,
+    tokenHash,
+    status: 'active',
+    usedAt: null,
+    scanId: null,
+    createdAt: now,
+  };
+}

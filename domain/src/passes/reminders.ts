@@ -1,7 +1,7 @@
 import type { CampusEvent } from '../events/event';
 import { addMilliseconds, HOUR_MS } from '../time/durations';
 import { formatTime } from '../time/format-time';
-import type { Pass } from './pass';
+import type { PassEntry } from './pass-entry';
 import { getPassStatus } from './pass-status';
 
 export const REMINDER_LEAD_MS = HOUR_MS;
@@ -28,14 +28,10 @@ function createReminder(event: CampusEvent): Reminder {
 }
 
 /** Returns the reminders that should be pending, soonest first. An all-day event has none. */
-export function getReminders(
-  entries: { pass: Pass; event: CampusEvent | null }[],
-  now: Date,
-): Reminder[] {
+export function getReminders(entries: PassEntry[], now: Date): Reminder[] {
   return entries
-    .flatMap(({ pass, event }) => (event && getPassStatus(pass, event) === 'active' ? [event] : []))
-    .filter((event) => !event.isAllDay)
-    .map(createReminder)
+    .filter(({ pass, event }) => getPassStatus(pass, event) === 'active' && !event.isAllDay)
+    .map(({ event }) => createReminder(event))
     .filter(({ triggerAt }) => triggerAt > now)
     .sort((first, second) => first.triggerAt.getTime() - second.triggerAt.getTime())
     .slice(0, MAX_REMINDER_COUNT);

@@ -1,0 +1,7 @@
+/** The `localStorage` entries through which a person or a test sets and inspects the fakes. */
+export const FAKE_STORAGE_KEYS = {
+  cameraPermission: 'fake.cameraPermission',
+  notificationPermission: 'fake.notificationPermission',
+  reminders: 'fake.reminders',
+  calendarEntry: 'fake.calendarEntry',
+} as const;
