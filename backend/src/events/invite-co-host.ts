@@ -1,4 +1,4 @@
-import { userSchema, type User } from '@quadhop/domain/accounts/user';
+import type { User } from '@quadhop/domain/accounts/user';
 import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import { isHostOrCoHost } from '@quadhop/domain/events/event';
@@ -10,8 +10,9 @@ import {
 import type { findInviteeContract, inviteCoHostContract } from '@quadhop/domain/hosting/contracts';
 import { HOUR_MS } from '@quadhop/domain/time/durations';
 
+import { findUserByEmail } from '../clubs/find-user-by-email';
 import type { MemberContext } from '../platform/context';
-import { getDocumentData, parseDocument, parseDocuments } from '../platform/documents';
+import { getDocumentData, parseDocument } from '../platform/documents';
 import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';
 import { retryOnConflict } from '../platform/retry-on-conflict';
 import {
@@ -35,8 +36,7 @@ async function getInvitee(
   email: string,
 ): Promise<User & { displayName: string }> {
   await consumeRateLimit(context, LOOKUP_RATE_LIMIT, context.uid);
-  const snapshot = await context.db.collection('users').where('email', '==', email).limit(1).get();
-  const [user] = parseDocuments(userSchema, snapshot);
+  const user = await findUserByEmail(context, email);
   if (!user?.displayName) {
     throw new AppError('inviteeNotFound', 'no onboarded member has the e-mail address');
   }

@@ -22,6 +22,15 @@ export function createCancellationContent(event: CampusEvent): NotificationConte
   ]);
 }
 
+/** For an imported event that its publisher cancelled and then listed again. */
+export function createRestorationContent(event: CampusEvent): NotificationContent {
+  return createContent(`Back on: ${event.title}`, [
+    `“${event.title}” is back on, and your pass works again.`,
+    formatTimeAndVenue(event),
+    event.sourceUrl,
+  ]);
+}
+
 /** Returns null when neither the time nor the venue differs. */
 export function createChangeContent(
   previousEvent: CampusEvent,

@@ -1,6 +1,7 @@
 import { CAMPUS } from '@quadhop/domain/campus';
 import type { CampusEvent } from '@quadhop/domain/events/event';
 import { formatAbsoluteSchedule } from '@quadhop/domain/hosting/format-schedule';
+import { UNAVAILABLE_LINK_TEXTS } from '@quadhop/domain/hosting/share-link-text';
 import { httpUrlSchema } from '@quadhop/domain/schemas';
 import { escapeUTF8 as escapeHtml } from 'entities/escape';
 
@@ -20,14 +21,6 @@ const HEADERS = {
 };
 
 const HTTP_STATUSES = { published: 200, cancelled: 200, hidden: 410, unknown: 404 };
-
-const UNAVAILABLE_TEXTS = {
-  hidden: { title: 'This event isn’t available', summary: 'A moderator has hidden it.' },
-  unknown: {
-    title: 'We can’t find that event',
-    summary: 'The link may be incomplete, or the host may have deleted the event.',
-  },
-};
 
 interface PageContent {
   /** The `<title>` and the link preview's title and description. */
@@ -54,7 +47,7 @@ function getEventContent(event: CampusEvent, isCancelled: boolean): PageContent 
 
 function getPageContent({ status, event }: ShareTarget): PageContent {
   if (event) return getEventContent(event, status === 'cancelled');
-  const { title, summary } = UNAVAILABLE_TEXTS[status];
+  const { title, message: summary } = UNAVAILABLE_LINK_TEXTS[status];
   return { title, summary, imageUrl: null, bodyHtml: `<h1>${title}</h1><p>${summary}</p>` };
 }
 
