@@ -8,19 +8,11 @@ import glyphCodes from '@expo/vector-icons/build/vendor/react-native-vector-icon
 import { VIBES } from '@quadhop/domain/events/event';
 import { CLUSTER_SIZES, type MarkerIcon } from '@quadhop/domain/map/map-features';
 import { VENUE_CATEGORIES } from '@quadhop/domain/venues/venue';
+import { VIBE_ICONS } from '@quadhop/frontend/components/events/vibe-icons';
 import { getIconLayout } from '@quadhop/frontend/services/map/marker-layout';
 import { MARKER_COLORS, VENUE_STYLES } from '@quadhop/frontend/styles/map-palette';
+import { VIBE_COLORS } from '@quadhop/frontend/styles/tokens';
 import { Resvg } from '@resvg/resvg-js';
-
-const VIBE_STYLES = {
-  party: { color: '#B8306F', icon: 'sparkles' },
-  talk: { color: '#2F5296', icon: 'mic' },
-  food: { color: '#C4531B', icon: 'pizza' },
-  music: { color: '#5B3AB0', icon: 'musical-notes' },
-  sports: { color: '#17784A', icon: 'basketball' },
-  study: { color: '#0E6F7C', icon: 'book' },
-  other: { color: '#6B5B45', icon: 'star' },
-} as const;
 
 const { resolve } = createRequire(__filename);
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../frontend/assets/markers');
@@ -92,8 +84,8 @@ for (const category of VENUE_CATEGORIES) {
   writeMarker(`venue-${category}`, drawTile(color) + drawGlyph(icon, 15));
 }
 for (const vibe of VIBES) {
-  const { color, icon } = VIBE_STYLES[vibe];
-  writeMarker(`event-${vibe}`, drawPin(color) + drawGlyph(icon, 17));
+  const glyph = drawGlyph(VIBE_ICONS[vibe].filled, 17);
+  writeMarker(`event-${vibe}`, drawPin(VIBE_COLORS[vibe].base) + glyph);
 }
 for (const size of CLUSTER_SIZES) {
   writeMarker(`venue-cluster-${size}`, drawTile(outline) + drawCount(size, MARKER_COLORS.cluster));

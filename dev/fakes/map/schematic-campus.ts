@@ -2,7 +2,7 @@ import { CAMPUS } from '@quadhop/domain/campus';
 import type { Feature, FeatureCollection, Geometry } from 'geojson';
 import L from 'leaflet';
 
-const STREETS: Record<string, [number, number][]> = {};
+import { STREETS } from '../../sample-feeds/transit/streets';
 
 export type FeatureKind = 'grass' | 'water' | 'building' | 'road' | 'street';
 export type BaseMap = FeatureCollection<Geometry, { kind: FeatureKind }>;

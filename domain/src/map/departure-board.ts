@@ -1,6 +1,6 @@
 import { SECOND_MS } from '../time/durations';
 import { isExpired } from '../transit/freshness';
-import type { TransitStop } from '../transit/network';
+import type { RouteVariant, TransitRoute, TransitStop } from '../transit/network';
 import type { Arrival, ServiceAlert } from '../transit/snapshot';
 import { findOperator, isOperatorAvailable, type LiveTransit } from './live-transit';
 
@@ -61,4 +61,16 @@ export function getDepartureBoard(
     nextService: operator.nextServices.find(isListed) ?? null,
     alerts: operator.alerts.filter((alert) => alert.stopIds.includes(stop.id)),
   };
+}
+
+/** Returns the next trip of `variant` that runs. A feed's headsigns tell its variants apart. */
+export function findNextDeparture(
+  groups: DepartureGroup[],
+  route: TransitRoute,
+  variant: RouteVariant,
+): Arrival | undefined {
+  return groups
+    .map(({ departures }) => departures[0])
+    .filter(({ routeId, status }) => routeId === route.id && status !== 'cancelled')
+    .find(({ headsign }) => route.variants.length === 1 || headsign === variant.headsign);
 }

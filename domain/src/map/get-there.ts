@@ -1,5 +1,7 @@
 import { getWalkingMinutes, type Coordinates } from '../geo/distance';
+import { getLocalDate } from '../time/campus-time';
 import { addMilliseconds, MINUTE_MS } from '../time/durations';
+import { formatRelativeDate, formatTime } from '../time/format-time';
 import { MAX_RIDE_STOP_COUNT } from '../transit/contracts';
 import { isExpired } from '../transit/freshness';
 import type { TransitStop } from '../transit/network';
@@ -82,4 +84,11 @@ export function chooseRide(
     .filter((plan) => plan.arriveAt <= journey.startAt && isFasterThanWalk(plan, plan.leaveBy))
     .sort((first, second) => second.leaveBy.getTime() - first.leaveBy.getTime());
   return onTimePlan ?? plans.find((plan) => isFasterThanWalk(plan, now)) ?? null;
+}
+
+/** "Leave by 7:48 PM", followed by the date when that is not today. */
+export function formatLeaveBy(leaveBy: Date, now: Date): string {
+  const date = getLocalDate(leaveBy);
+  const text = `Leave by ${formatTime(leaveBy)}`;
+  return date === getLocalDate(now) ? text : `${text} · ${formatRelativeDate(date, now)}`;
 }

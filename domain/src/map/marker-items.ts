@@ -1,4 +1,3 @@
-import type { CampusEvent } from '../events/event';
 import type { Coordinates } from '../geo/distance';
 import { isStale } from '../transit/freshness';
 import type { TransitStop } from '../transit/network';
@@ -6,12 +5,11 @@ import { OPERATORS } from '../transit/operators';
 import type { Venue } from '../venues/venue';
 import type { Cluster } from './clusters';
 import type { OperatorVehicle } from './live-transit';
+import type { LocatedEvent } from './map-data';
 import { CLUSTER_SIZES, type ClusterSize, type MapMarker, type MarkerIcon } from './map-features';
 import { findRoute, type NetworkIndex } from './network-index';
 import { getRouteBadge } from './route-badge';
 import type { MapSelection } from './selection';
-
-export type LocatedEvent = CampusEvent & Coordinates;
 
 /** A marker, and what a press on it selects. */
 export interface MarkerItem extends Coordinates {

@@ -2,13 +2,8 @@ import type { TransitStop } from '../transit/network';
 import { OPERATORS } from '../transit/operators';
 import type { Venue } from '../venues/venue';
 import { createClusterIndex, type ClusterIndex } from './clusters';
-import {
-  createEventItem,
-  createStopItem,
-  createVenueItem,
-  type LocatedEvent,
-  type MarkerItem,
-} from './marker-items';
+import type { LocatedEvent } from './map-data';
+import { createEventItem, createStopItem, createVenueItem, type MarkerItem } from './marker-items';
 import { getNearest } from './nearby';
 import { isInRegion, type MapRegion } from './region';
 

@@ -1,4 +1,6 @@
 import type { TransitNetwork, TransitRoute, TransitStop } from '../transit/network';
+import type { OperatorId } from '../transit/operators';
+import { getRouteBadge, type RouteBadge } from './route-badge';
 
 export interface NetworkIndex extends TransitNetwork {
   stopsById: ReadonlyMap<string, TransitStop>;
@@ -28,4 +30,15 @@ export function getRouteStops(network: NetworkIndex, route: TransitRoute): Trans
 
 export function getRouteTitle(route: TransitRoute): string {
   return route.longName || route.shortName;
+}
+
+/** Returns a trip's badge, and its headsign or, when the feed gives none, its route's name. */
+export function describeTrip(
+  network: NetworkIndex,
+  operatorId: OperatorId,
+  { routeId, headsign }: { routeId: string | null; headsign: string },
+): { badge: RouteBadge; destination: string } {
+  const route = findRoute(network, routeId);
+  const destination = headsign || (route ? getRouteTitle(route) : 'Unknown destination');
+  return { badge: getRouteBadge(route, operatorId), destination };
 }

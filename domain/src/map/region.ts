@@ -3,7 +3,8 @@ import type { Coordinates } from '../geo/distance';
 
 export const TILE_SIZE_POINTS = 256;
 const STREET_SPAN_DEGREES = 0.0055;
-const FIT_MARGIN_FACTOR = 1.25;
+const MIN_FIT_SPAN_DEGREES = 0.0025;
+const FIT_MARGIN_FACTOR = 1.4;
 
 /** A centre and the span, in degrees, of the area around it. */
 export interface MapRegion extends Coordinates {
@@ -20,9 +21,9 @@ export function getStreetRegion({ lat, lng }: Coordinates): MapRegion {
   return { lat, lng, latDelta: STREET_SPAN_DEGREES, lngDelta: STREET_SPAN_DEGREES };
 }
 
-/** Returns the region that holds all `points`, no smaller than a street region. */
-export function getEnclosingRegion(points: Coordinates[]): MapRegion {
-  if (points.length === 0) return CAMPUS_REGION;
+/** Returns the region that holds all `points`, or null when there are none. */
+export function getEnclosingRegion(points: Coordinates[]): MapRegion | null {
+  if (points.length === 0) return null;
   const lats = points.map((point) => point.lat);
   const lngs = points.map((point) => point.lng);
   const [south, north] = [Math.min(...lats), Math.max(...lats)];
@@ -30,8 +31,8 @@ export function getEnclosingRegion(points: Coordinates[]): MapRegion {
   return {
     lat: (south + north) / 2,
     lng: (west + east) / 2,
-    latDelta: Math.max((north - south) * FIT_MARGIN_FACTOR, STREET_SPAN_DEGREES),
-    lngDelta: Math.max((east - west) * FIT_MARGIN_FACTOR, STREET_SPAN_DEGREES),
+    latDelta: Math.max((north - south) * FIT_MARGIN_FACTOR, MIN_FIT_SPAN_DEGREES),
+    lngDelta: Math.max((east - west) * FIT_MARGIN_FACTOR, MIN_FIT_SPAN_DEGREES),
   };
 }
 

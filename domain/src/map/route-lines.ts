@@ -10,14 +10,15 @@ export interface RouteLine extends Omit<MapPolyline, 'emphasis'> {
   region: MapRegion;
 }
 
-export function decodePath(encodedPath: string): Coordinates[] {
+function decodePath(encodedPath: string): Coordinates[] {
   return polyline.decode(encodedPath).map(([lat, lng]) => ({ lat, lng }));
 }
 
 export function getRouteLines(route: TransitRoute): RouteLine[] {
-  return route.variants.map((variant, index) => {
+  return route.variants.flatMap((variant, index) => {
     const points = decodePath(variant.encodedPath);
     const region = getEnclosingRegion(points);
+    if (!region) return [];
     return { id: `${route.id}:${index}`, routeId: route.id, color: route.color, points, region };
   });
 }

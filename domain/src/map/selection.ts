@@ -10,11 +10,24 @@ export interface TripSelection {
   stopId: string;
 }
 
+export interface RouteSelection {
+  kind: 'route';
+  routeId: string;
+  variantIndex: number;
+}
+
+export interface VehicleSelection {
+  kind: 'vehicle';
+  operatorId: OperatorId;
+  vehicleId: string;
+  routeId: string | null;
+}
+
 /** What the map's sheet shows in place of its home panel. */
 export type MapSelection =
   | { kind: 'stop'; stopId: string }
-  | { kind: 'route'; routeId: string }
-  | { kind: 'vehicle'; operatorId: OperatorId; vehicleId: string; routeId: string | null }
+  | RouteSelection
+  | VehicleSelection
   | TripSelection
   | { kind: 'venue'; venueId: string }
   | { kind: 'routes' }

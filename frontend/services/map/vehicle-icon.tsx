@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { MARKER_COLORS, VEHICLE_FONT_SIZES } from '../../styles/map-palette';
+import { TYPOGRAPHY } from '../../styles/typography';
 import { MARKER_SIZE } from './marker-layout';
 
 const DISC_SIZE = 31;
@@ -63,5 +64,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: MARKER_COLORS.outline,
   },
-  text: { fontFamily: 'Figtree_700Bold' },
+  text: { fontFamily: TYPOGRAPHY.caption.fontFamily },
 });

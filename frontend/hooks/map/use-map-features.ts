@@ -1,0 +1,78 @@
+import type { MapMarker, MapPolyline } from '@quadhop/domain/map/map-features';
+import { createVehicleItem } from '@quadhop/domain/map/marker-items';
+import {
+  createMarkerIndex,
+  getStaticItems,
+  limitMarkerItems,
+} from '@quadhop/domain/map/marker-selection';
+import { getRouteStops } from '@quadhop/domain/map/network-index';
+import { getZoomLevel, scaleRegion } from '@quadhop/domain/map/region';
+import { getRouteLines, selectPolylines } from '@quadhop/domain/map/route-lines';
+import { getSelectedItems } from '@quadhop/domain/map/selection-features';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+
+import type { MapModel } from './use-map-model';
+
+/** Features just outside the view are mounted too, so that a drag reveals no empty map. */
+const MOUNTED_REGION_FACTOR = 2.2;
+
+export interface MapFeatures {
+  markers: MapMarker[];
+  polylines: MapPolyline[];
+  /** This function never changes. */
+  handleMarkerPress(markerId: string): void;
+}
+
+/** While a route is selected, the map shows only that route's stops and vehicles. */
+export function useMapFeatures(model: MapModel, mapWidth: number): MapFeatures {
+  const { network, layers, layerStops, venues, region, selection, selectedRoute, now } = model;
+  const { todayEvents } = model.eventsState;
+  const mountedRegion = useMemo(() => scaleRegion(region, MOUNTED_REGION_FACTOR), [region]);
+
+  const lines = useMemo(() => {
+    const layerRoutes = network.routes.filter((route) => layers.includes(route.operatorId));
+    return layerRoutes.flatMap(getRouteLines);
+  }, [network, layers]);
+  const polylines = useMemo(() => {
+    const isOutsideLayers = selectedRoute && !layers.includes(selectedRoute.operatorId);
+    const allLines = isOutsideLayers ? [...lines, ...getRouteLines(selectedRoute)] : lines;
+    return selectPolylines(allLines, mountedRegion, selectedRoute?.id ?? null);
+  }, [lines, layers, selectedRoute, mountedRegion]);
+
+  const markerIndex = useMemo(() => {
+    if (selectedRoute) return createMarkerIndex(getRouteStops(network, selectedRoute), [], []);
+    return createMarkerIndex(
+      layerStops,
+      layers.includes('venues') ? venues : [],
+      layers.includes('events') ? todayEvents : [],
+    );
+  }, [network, selectedRoute, layers, layerStops, venues, todayEvents]);
+  const zoom = getZoomLevel(region, mapWidth);
+  const staticItems = useMemo(
+    () => getStaticItems(markerIndex, mountedRegion, zoom),
+    [markerIndex, mountedRegion, zoom],
+  );
+
+  const vehicleItems = model.vehicles
+    .filter(({ routeId, operatorId }) =>
+      selectedRoute ? routeId === selectedRoute.id : layers.includes(operatorId),
+    )
+    .map((vehicle) => createVehicleItem(vehicle, network, now));
+  const selectedItems = selection ? getSelectedItems(selection, model, now) : [];
+  const items = limitMarkerItems({ selectedItems, vehicleItems, staticItems }, mountedRegion);
+
+  const itemsRef = useRef(items);
+  useEffect(() => {
+    itemsRef.current = items;
+  });
+  const { open } = model.actions;
+  const handleMarkerPress = useCallback(
+    (markerId: string) => {
+      const item = itemsRef.current.find(({ marker }) => marker.id === markerId);
+      if (item) open({ ...item.selection });
+    },
+    [open],
+  );
+
+  return { markers: items.map((item) => item.marker), polylines, handleMarkerPress };
+}
