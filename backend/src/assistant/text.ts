@@ -1,11 +1,14 @@
 import { normalizeSearchText } from '@quadhop/domain/events/event-filters';
 
-/** Returns the form in which requests, events and the vocabulary are compared. */
+/**
+ * Returns the form in which requests, events and the vocabulary are compared:
+ * "Men’s Hip-Hop CS106B" becomes "mens hip hop cs 106b".
+ */
 export function normalizeText(text: string): string {
   return normalizeSearchText(text)
     .replaceAll("'", '')
-    .replace(/(?<=[a-z])-(?=[a-z])/g, ' ')
-    .replace(/(?<=[a-z]{2})(?=\d{2})/g, ' ');
+    .replace(/-(?<=[a-z]-)(?=[a-z])/g, ' ')
+    .replace(/\d(?<=[a-z]{2}\d)\d/g, ' $&');
 }
 
 export function splitWords(text: string): string[] {

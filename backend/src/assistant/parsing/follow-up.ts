@@ -1,5 +1,10 @@
 import { MAX_CITATION_COUNT } from '@quadhop/domain/assistant/contracts';
-import { MAX_LIST_LENGTH, type Query, type Subject } from '@quadhop/domain/assistant/query';
+import {
+  MAX_LIST_LENGTH,
+  type Hours,
+  type Query,
+  type Subject,
+} from '@quadhop/domain/assistant/query';
 
 import { splitWords } from '../text';
 import {
@@ -9,10 +14,12 @@ import {
   REFINEMENT_PATTERN,
 } from '../vocabulary/request-words';
 import { TOPICS } from '../vocabulary/topics';
+import { createHoursAfter, createHoursBefore } from './parse-hours';
 import { getUniqueTerms, isVibeTerm } from './parse-subjects';
-import { NOW_LABEL } from './periods';
+import { EVENING_START_MINUTE, NOW_LABEL } from './periods';
 
 const MAX_FRAGMENT_WORD_COUNT = 3;
+const MID_EVENING_MINUTE = 21 * 60;
 const MAX_OFFSET = 1000;
 
 export function hasSubject(query: Query): boolean {
@@ -91,17 +98,26 @@ function mergeTime(query: Query, previousQuery: Query): Partial<Query> {
   };
 }
 
+/** "Anything later?" and "earlier?" move to the rest of the day on that side. */
+function getShiftedHours(text: string, { hours, period }: Query): Hours | null {
+  const defaultMinute = period?.label === 'tonight' ? MID_EVENING_MINUTE : EVENING_START_MINUTE;
+  if (/\bearlier\b/.test(text)) return createHoursBefore(hours?.startMinute ?? defaultMinute);
+  if (!/\blater\b/.test(text) || !period || period.label === NOW_LABEL) return null;
+  return createHoursAfter(Math.min(hours?.endMinute ?? defaultMinute, MID_EVENING_MINUTE));
+}
+
 /** Returns `previousQuery` with the parts that the follow-up `query` states replaced or added. */
 export function mergeFollowUp(text: string, query: Query, previousQuery: Query): Query {
   if (!hasSubject(query) && !hasModifier(query) && MORE_RESULTS_PATTERN.test(text)) {
     const offset = Math.min(previousQuery.offset + MAX_CITATION_COUNT, MAX_OFFSET);
     return { ...previousQuery, offset };
   }
+  const hours = query.hours ?? (query.period ? null : getShiftedHours(text, previousQuery));
   const isPlaceDropped = /\banywhere\b/.test(text);
   return {
     ...query,
     ...mergeSubjects(text, query, previousQuery),
-    ...mergeTime(query, previousQuery),
+    ...mergeTime({ ...query, hours }, previousQuery),
     place: query.place ?? (isPlaceDropped ? null : previousQuery.place),
     excludedPlace: query.excludedPlace ?? previousQuery.excludedPlace,
     maxWalkingMinutes:

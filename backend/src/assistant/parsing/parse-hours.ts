@@ -33,6 +33,22 @@ function createHours(label: string, startHour: number, endHour: number): Hours {
   return { label, startMinute: startHour * HOUR, endMinute: endHour * HOUR };
 }
 
+export function createHoursAfter(startMinute: number): Hours {
+  return {
+    label: `after ${formatMinuteOfDay(startMinute)}`,
+    startMinute,
+    endMinute: DAY_END_MINUTE,
+  };
+}
+
+export function createHoursBefore(endMinute: number): Hours {
+  return {
+    label: `before ${formatMinuteOfDay(endMinute)}`,
+    startMinute: DAY_START_MINUTE,
+    endMinute,
+  };
+}
+
 /** Which half of the day a clock time without AM or PM is in, when the request says. */
 type Meridiem = 'am' | 'pm' | null;
 
@@ -78,17 +94,9 @@ function createClockRules(meridiem: Meridiem): Rule<Hours>[] {
     createRule(
       `(?:after|past|later than|starting from|from) (?:like |about |around )?${CLOCK}|${CLOCK} (?:or later|onwards?|and later)`,
       12,
-      (minute, clock) => ({
-        label: `after ${clock}`,
-        startMinute: minute,
-        endMinute: DAY_END_MINUTE,
-      }),
+      createHoursAfter,
     ),
-    createRule(`(?:before|by|until|earlier than) ${CLOCK}`, 9, (minute, clock) => ({
-      label: `before ${clock}`,
-      startMinute: DAY_START_MINUTE,
-      endMinute: minute,
-    })),
+    createRule(`(?:before|by|until|earlier than) ${CLOCK}`, 9, createHoursBefore),
     createRule(`(?:around|about|at like|at around) ${CLOCK}`, 10, (minute, clock) => ({
       label: `around ${clock}`,
       startMinute: minute - HOUR / 2,

@@ -53,6 +53,7 @@ function getRelation(
   if (words.every(isFillerWord) && !match.isLeading) return null;
   if (NEAR_PREFIX_PATTERN.test(prefix) || MEMBER_POSITION_PREFIX_PATTERN.test(prefix))
     return 'near';
+  if (/\bby the $/.test(prefix)) return 'near';
   if (AT_PREFIX_PATTERN.test(prefix)) return isPlaceExpected ? 'near' : 'at';
   if (isEverydayPhrase(words) && !(isPlaceExpected && prefix.length <= 'the '.length)) return null;
   if (isPlaceExpected) return 'near';

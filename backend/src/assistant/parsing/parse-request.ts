@@ -14,7 +14,7 @@ import { correctSpelling } from './correct-spelling';
 import { hasModifier, hasSubject, isFollowUp, mergeFollowUp } from './follow-up';
 import { parseMessage } from './parse-message';
 import type { PlaceSources } from './parse-place';
-import { createDayPeriod, createPeriod } from './periods';
+import { createDayPeriod, createPeriod, NOW_LABEL } from './periods';
 import { normalizeRequest } from './request-text';
 import { createVenueNames } from './venue-names';
 
@@ -47,7 +47,11 @@ function getPlaceSources({
 function addImpliedPeriod(query: Query, text: string, hasClockTime: boolean, now: Date): Query {
   const { date, minuteOfDay } = getLocalTime(now);
   const today = createDayPeriod(date, now);
-  if (/\blater\b/.test(text) && !query.hours && (query.period?.label ?? 'today') === 'today') {
+  if (
+    /\blater\b/.test(text) &&
+    !query.hours &&
+    ['today', NOW_LABEL].includes(query.period?.label ?? 'today')
+  ) {
     const endMs = today.windows[0]?.endMs ?? now.getTime();
     return { ...query, period: createPeriod('later today', now.getTime(), endMs) };
   }

@@ -36,7 +36,9 @@ function readPhrase(words: string[]): Token | null {
   const topic = findTopic(words);
   if (topic) return createTermToken(text, 'topic', topic);
   const key = getPhraseKey(words);
-  const isKnownKeyword = FOODS.has(key) || (CLUE_KEYS.has(key) && !words.some(isFillerWord));
+  // "Career fair" is read as two topics, so that it also finds a "Job Expo".
+  const isDivisible = words.some(isFillerWord) || words.every((word) => findTopic([word]));
+  const isKnownKeyword = FOODS.has(key) || (CLUE_KEYS.has(key) && !isDivisible);
   if (isKnownKeyword) return createTermToken(text, 'keyword', text);
   if (words.length > 1) return null;
   if (/^(?:.|\d\d|.*(?:ly|ed))$/.test(text)) return { type: 'filler', text };
@@ -84,7 +86,6 @@ function findNegatedTokens(tokens: Token[], negationIndex: number): Token[] {
   );
   const firstToken = followingTokens[startIndex];
   if (firstToken?.type !== 'term' || startIndex > MAX_NEGATION_DISTANCE) return [];
-  if (tokens[negationIndex]?.text === 'non') return [firstToken];
 
   const run = followingTokens.slice(startIndex);
   const isList = run.some(({ text }) => text === 'or' || text === 'nor');
@@ -107,12 +108,12 @@ function groupSubjects(tokens: Token[]): Subject[] {
   let conjunction: string | null = null;
   for (const token of tokens) {
     if (token.type !== 'term') {
-      if (CONJUNCTIONS.has(token.text) && conjunction !== 'or') conjunction = token.text;
+      if (CONJUNCTIONS.has(token.text) && (conjunction ?? ',') === ',') conjunction = token.text;
       continue;
     }
     const lastTerm = groups.at(-1)?.at(-1);
     const isSameKind = isVibeTerm(lastTerm) === isVibeTerm(token.term);
-    if (lastTerm && (conjunction === 'or' || (conjunction && isSameKind))) groups.push([]);
+    if (lastTerm && conjunction && (conjunction !== ',' || isSameKind)) groups.push([]);
     groups.at(-1)?.push(token.term);
     conjunction = null;
   }
@@ -120,10 +121,11 @@ function groupSubjects(tokens: Token[]): Subject[] {
   const vibeGroups = groups.filter((group) => group.some(isVibeTerm));
   const [onlyVibeGroup = []] = vibeGroups.length === 1 ? vibeGroups : [];
   const sharedTerms = onlyVibeGroup.length > 1 ? onlyVibeGroup.filter(isVibeTerm) : [];
-  return groups
+  const subjects = groups
     .filter((group) => group.length > 0)
-    .map((group) => getUniqueTerms([...group, ...sharedTerms]))
-    .slice(0, MAX_LIST_LENGTH);
+    .map((group) => getUniqueTerms([...group, ...sharedTerms]));
+  const subjectByKey = new Map(subjects.map((terms) => [JSON.stringify(terms), terms]));
+  return [...subjectByKey.values()].slice(0, MAX_LIST_LENGTH);
 }
 
 export function getUniqueTerms(terms: Term[]): Term[] {

@@ -3,9 +3,10 @@ import type { Query } from '@quadhop/domain/assistant/query';
 import { isEventInProgress } from '@quadhop/domain/events/event';
 import { formatCount } from '@quadhop/domain/format-count';
 
-import type { AssistantRequest } from '../assistant-request';
+import type { AssistantRequest, SearchableEvent } from '../assistant-request';
 import { isStatedFree } from '../search/food';
 import type { EventMatch } from '../search/search-events';
+import { escapeRegExp } from '../text';
 import { describeQuery, describeVenues } from './describe-query';
 import { findWiderRequests } from './wider-requests';
 
@@ -65,15 +66,15 @@ export function composeNoMatchReply(query: Query, request: AssistantRequest): An
   };
 }
 
-function describeReason({ quote, walkingMinutes }: EventMatch, query: Query): string {
-  const reasons: string[] = [];
-  if (quote) {
-    const isLong = quote.length > MAX_QUOTE_LENGTH;
-    const shortQuote = isLong
-      ? `${quote.slice(0, MAX_QUOTE_LENGTH).replace(/\s\S*$/, '')}…`
-      : quote;
-    reasons.push(`${quote.includes(' ') ? 'Says' : 'Mentions'} “${shortQuote}”`);
-  }
+/** Restores the host's capitals to a normalized `quote`, and shortens it at a word. */
+function formatQuote(quote: string, description: string): string {
+  const text = new RegExp(`\\b${escapeRegExp(quote)}`, 'i').exec(description)?.[0] ?? quote;
+  if (text.length <= MAX_QUOTE_LENGTH) return text;
+  return `${text.slice(0, MAX_QUOTE_LENGTH).replace(/\s\S*$/, '')}…`;
+}
+
+function describeReason({ event, quote, walkingMinutes }: EventMatch, query: Query): string {
+  const reasons = quote ? [`Says “${formatQuote(quote, event.description)}”`] : [];
   if (query.place?.relation === 'near' && walkingMinutes !== null) {
     const origin = describeVenues(query.place);
     reasons.push(
@@ -89,6 +90,20 @@ function describeSelection(citedCount: number, matchCount: number, offset: numbe
   return `Here are the best ${citedCount}.`;
 }
 
+function describeMatchCount(matchCount: number, query: Query): string {
+  const description = describeQuery(query);
+  return description.startsWith('events')
+    ? `I found ${description.replace('events', formatCount(matchCount, 'event'))}.`
+    : `I found ${formatCount(matchCount, 'match', 'matches')} for ${description}.`;
+}
+
+function describeProgress(events: SearchableEvent[], now: Date): string {
+  const count = events.filter((event) => !event.isAllDay && isEventInProgress(event, now)).length;
+  if (count === 0) return '';
+  if (count === events.length) return count === 1 ? 'It’s on now.' : 'They’re on now.';
+  return count === 1 ? 'One is on now.' : `${count} are on now.`;
+}
+
 /** `matches` are ranked, and at least one is at or after `query.offset`. */
 export function composeMatchReply(query: Query, matches: EventMatch[], now: Date): Answer {
   const endIndex = query.offset + MAX_CITATION_COUNT;
@@ -96,18 +111,10 @@ export function composeMatchReply(query: Query, matches: EventMatch[], now: Date
     .slice(query.offset, endIndex)
     .sort((first, second) => first.event.startAt.getTime() - second.event.startAt.getTime());
   const citedEvents = citedMatches.map((match) => match.event);
-  const inProgressCount = citedEvents.filter(
-    (event) => !event.isAllDay && isEventInProgress(event, now),
-  ).length;
-  const inProgressText =
-    citedEvents.length === 1
-      ? 'It’s on now.'
-      : `${inProgressCount} of these ${inProgressCount === 1 ? 'is' : 'are'} on now.`;
-
   const sentences = [
-    `I found ${formatCount(matches.length, 'match', 'matches')} for ${describeQuery(query)}.`,
+    describeMatchCount(matches.length, query),
     describeSelection(citedMatches.length, matches.length, query.offset),
-    inProgressCount > 0 ? inProgressText : '',
+    describeProgress(citedEvents, now),
     query.isFreeEntry && !citedEvents.some(isStatedFree)
       ? 'No price is listed, so check the source.'
       : '',

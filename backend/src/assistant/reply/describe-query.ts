@@ -5,13 +5,13 @@ import { getTopicVibe, isFormatTopic } from '../vocabulary/topics';
 
 const MAX_NAMED_VENUE_COUNT = 2;
 
-/** The format comes last, as in "climate + talks". */
+/** The format comes last, as in "climate talks". */
 function describeSubject(terms: Subject): string {
   const isFormat = (value: string): boolean => isFormatTopic(value) || Boolean(getTopicVibe(value));
   return terms
     .toSorted((first, second) => Number(isFormat(first.value)) - Number(isFormat(second.value)))
     .map((term) => (term.kind === 'keyword' ? `“${term.value}”` : term.value))
-    .join(' + ');
+    .join(' ');
 }
 
 function describeSubjects(subjects: Subject[]): string {

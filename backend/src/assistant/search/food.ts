@@ -6,8 +6,9 @@ import { compileList, createListPattern, normalizeText } from '../text';
 import * as words from '../vocabulary/food-words';
 import { getEventText } from './event-text';
 
-/** Splits at sentence ends, but not inside "11:45 a.m." or "$4.50". */
-const CLAUSE_SEPARATOR = /(?<![ap]\.m)[.!?](?=\s|$)|[;\n|()]|, but /i;
+/** Splits at sentence ends, but not inside "11:45 a.m.", "$4.50" or "Dr. J. Smith". */
+const CLAUSE_SEPARATOR = /(?<![ap]\.m|\b[A-Z]|\bDr|\bProf)\.(?=\s|$)|[!?;\n|()]|, but /;
+const MAX_LEAD_LENGTH = 50;
 const PRICE_PATTERN = /\$\s?[1-9]|\b\d+ (?:dollars|bucks)\b/;
 const PRIZE_PATTERN =
   /\$[\d,.]+k? (?:\w+ )?(?:prize|gift|grant|award|stipend|million|billion)|(?:win|prizes? of|up to) \$[\d,.]+/g;
@@ -33,7 +34,7 @@ function createOfferPatterns(foodList: string): OfferPatterns {
     free: new RegExp(`${FREE}(?: (?!to\\b|for\\b|with\\b)[\\w&]+,?){0,3} ${food}`),
     provided: new RegExp(`${food}.{0,60}\\b${compileList(words.OFFER_SUFFIXES)}\\b`),
     invited: new RegExp(
-      `\\b${compileList(words.OFFER_PREFIXES)}\\b.{0,50}${food}|\\bover (?:\\w+ )?${food}`,
+      `\\b${compileList(words.OFFER_PREFIXES)}\\b.{0,50}${food}|\\b(?:over|(?:join|invite).{0,70} for(?: an?)?) (?:\\w+ )?${food}`,
     ),
   };
 }
@@ -73,6 +74,13 @@ function isOffer(clause: string, patterns: OfferPatterns, isTalkTitle: boolean):
   );
 }
 
+/** Drops the start of a long `clause`, so that a short quotation of it still shows the food. */
+function trimToFood(clause: string, patterns: OfferPatterns): string {
+  const foodIndex = clause.toLowerCase().search(patterns.mention);
+  if (foodIndex <= MAX_LEAD_LENGTH) return clause;
+  return `…${clause.slice(foodIndex - MAX_LEAD_LENGTH / 2).replace(/^\S*\s/, '')}`;
+}
+
 /** Returns the clause in which the event offers food at no cost, in the host's own words. */
 export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolean): string | null {
   const patterns = includesDrinks ? FOOD_OR_DRINK_PATTERNS : FOOD_PATTERNS;
@@ -94,7 +102,7 @@ export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolea
       patterns.free.test(normalizedClause) || NO_COST_PATTERN.test(normalizedClause);
     return (!isPaid || isCostStated) && isOffer(normalizedClause, patterns, isTalkTitle);
   });
-  if (offer !== undefined) return offer;
+  if (offer !== undefined) return trimToFood(offer, patterns);
 
   const isFoodTheEvent =
     event.vibe === 'food' && (hasFoodWord || !FOOD_OR_DRINK_PATTERNS.mention.test(text));

@@ -4,7 +4,7 @@ import { getWalkingMinutes, hasCoordinates, type Coordinates } from '@quadhop/do
 import type { AssistantRequest, SearchableEvent } from '../assistant-request';
 
 export const DEFAULT_WALKING_MINUTES = 10;
-/** A café inside a building has coordinates of its own. */
+/** Finds events whose place is typed differently from the venue's name. */
 const SAME_BUILDING_WALKING_MINUTES = 1;
 
 function getOrigins(place: Place, { venues, events, location }: AssistantRequest): Coordinates[] {
@@ -30,7 +30,8 @@ export function createPlaceMatcher(
       : (maxWalkingMinutes ?? DEFAULT_WALKING_MINUTES);
   return (event) => {
     if (place.venueNames.some((name) => event.venueText?.includes(name))) return 0;
-    if (!hasCoordinates(event)) return null;
+    const isAtOtherVenue = request.venues.some((venue) => venue.name === event.venueText);
+    if (!hasCoordinates(event) || (place.relation === 'at' && isAtOtherVenue)) return null;
     const walkingMinutes = Math.min(...origins.map((origin) => getWalkingMinutes(origin, event)));
     return walkingMinutes <= limit ? walkingMinutes : null;
   };

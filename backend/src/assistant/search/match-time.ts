@@ -1,13 +1,14 @@
 import type { Hours, Period, Query } from '@quadhop/domain/assistant/query';
 import { hasEventEnded } from '@quadhop/domain/events/event';
 import { getLocalTime, getWeekday } from '@quadhop/domain/time/campus-time';
-import { MINUTE_MS } from '@quadhop/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@quadhop/domain/time/durations';
 
 import type { SearchableEvent } from '../assistant-request';
 import { DAY_START_MINUTE, EVENING_START_MINUTE, WEEKEND_LABEL_PATTERN } from '../parsing/periods';
 
 const MINUTES_PER_DAY = 24 * 60;
 const FRIDAY = 5;
+const DROP_IN_DURATION_MS = 6 * HOUR_MS;
 
 type Interval = [start: number, end: number];
 
@@ -48,9 +49,14 @@ export function isTimeMatch(event: SearchableEvent, query: Query, now: Date): bo
   return !(excludedHours && isInHours(event, excludedHours));
 }
 
-/** All-day listings, and the Friday evening of a weekend, are cited after the other matches. */
+/** True for a listing that is open for much of the day, such as an exhibition. */
+export function isDropInListing(event: SearchableEvent): boolean {
+  return event.isAllDay || event.endAt.getTime() - event.startAt.getTime() >= DROP_IN_DURATION_MS;
+}
+
+/** Drop-in listings, and the Friday evening of a weekend, are cited after the other matches. */
 export function isSecondaryTimeMatch(event: SearchableEvent, query: Query): boolean {
-  if (event.isAllDay) return true;
+  if (isDropInListing(event)) return true;
   if (!WEEKEND_LABEL_PATTERN.test(query.period?.label ?? '')) return false;
   return getWeekday(getLocalTime(event.startAt).date) === FRIDAY;
 }

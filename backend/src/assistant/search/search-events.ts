@@ -1,13 +1,14 @@
 import type { Query } from '@quadhop/domain/assistant/query';
 
 import type { AssistantRequest, SearchableEvent } from '../assistant-request';
+import { isDrinkTerm } from '../parsing/parse-subjects';
 import { getEventText } from './event-text';
 import { findFreeFoodOffer, hasMeal, hasPrice, isStatedFree } from './food';
 import { createPlaceMatcher } from './match-place';
 import { createSubjectsMatcher } from './match-subjects';
-import { createKeywordPattern } from './match-term';
-import { isSecondaryTimeMatch, isTimeMatch } from './match-time';
-import { isDrinkTerm } from '../parsing/parse-subjects';
+
+import { isDropInListing, isSecondaryTimeMatch, isTimeMatch } from './match-time';
+import { createKeywordPattern } from './term-patterns';
 
 /** Scores at or above this come from a title or a vibe, and rank equally. */
 const STRONG_SCORE_PER_TERM = 3;
@@ -78,14 +79,15 @@ function rankMatches(matches: EventMatch[], query: Query): EventMatch[] {
   return rankedMatches.map(({ match }) => match);
 }
 
-/** Moves the later occurrences of a repeating event behind every other match. */
+/** Moves the later occurrences of a repeating event behind every other match, or drops them. */
 function deferRepeats(matches: EventMatch[]): EventMatch[] {
   const firstMatchByTitle = new Map(
     matches.toReversed().map((match) => [match.event.title, match]),
   );
   const isFirst = (match: EventMatch): boolean =>
     firstMatchByTitle.get(match.event.title) === match;
-  return [...matches.filter(isFirst), ...matches.filter((match) => !isFirst(match))];
+  const repeats = matches.filter((match) => !isFirst(match) && !isDropInListing(match.event));
+  return [...matches.filter(isFirst), ...repeats];
 }
 
 /** Returns every event that matches `query`, best first. */

@@ -146,6 +146,7 @@ export const ACTIVITY_TOPICS: TopicDefinitions = {
     includes: ['donuts', 'ice cream'],
   }),
   'vegetarian food': { names: 'vegetarian, vegan, plant based, veggie, meatless' },
+  'gluten-free food': { names: 'gluten free' },
   markets: defineActivity('flea market, thrift, thrifting, swap, bazaar, secondhand, second hand', {
     requests: 'market, shop, shopping',
     clues: 'farmers market, night market, makers market, craft fair, vendor, vintage, pop up shop',
@@ -182,7 +183,7 @@ export const ACTIVITY_TOPICS: TopicDefinitions = {
     requests: `stress, stressed, stressed out, stress relief, anxious, overwhelmed, burnt out,
       burned out, burnout, calm, calming, calm down, decompress, chill out, peaceful, self care,
       clear my head, wind down, recharge`,
-    clues: 'stress, therapy dog, massage, restorative, self care, calm, puppy, coloring, wellness',
+    clues: 'stress, therapy dog, massage, restorative, self care, calm, puppy, coloring',
     includes: ['meditation', 'yoga'],
     excludedVibes: ['talk', 'study', 'party'],
   }),

@@ -5,7 +5,8 @@ export const FORMAT_TOPICS: TopicDefinitions = {
   parties: {
     vibe: 'party',
     requests: `partying, rager, darty, kickback, nightlife, clubbing, night out, turn up, get lit,
-      frat party, frat, dance party, house party, rave, bash, pregame, let loose, get drunk`,
+      frat party, frat, dance party, house party, rave, bash, pregame, let loose, get drunk,
+      loud, noisy, rowdy`,
     clues: 'party, rave, gala, silent disco',
     exceptions: 'political party, third party, party politics, watch party, work party',
   },
@@ -147,5 +148,4 @@ export const FORMAT_TOPICS: TopicDefinitions = {
     clues: '21+, 21 and over, 21 and up, open bar, cash bar, brewery',
     excludedVibes: ['study'],
   },
-  'loud events': { requests: 'loud, noisy, rowdy, crowded, wild', includes: ['parties'] },
 };

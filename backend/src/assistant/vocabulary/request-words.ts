@@ -71,7 +71,8 @@ export const FILLER_WORDS = `a an the this that these those there theres here it
   thats isnt arent theyre whatre cant wont dont doesnt but and or nor quiet lowkey info information
   details team teams near next last first during while because cause cuz since though tho anyway
   sorry wait nvm oops mean meant sure fine right now later earlier soon early late date topic subject
-  field area world enough few couple several many much such per via throwing throw putting`;
+  field area world enough few couple several many much such per via throwing throw putting after before
+  until between palo alto`;
 
 /** Phrases whose words would otherwise be read as a topic, a time, a place or a negation. */
 export const FILLER_PATTERNS = [
@@ -87,7 +88,7 @@ export const FILLER_PATTERNS = [
   /\bbreak from \w+\b|\bgood (?:morning|afternoon|evening)\b/,
   /\bmy (?:little |younger |older |best )?(?:sister|brother|cousin|family|partner|crush|grandma|grandparents|wife|husband|roomie)\b/,
   /\blearn (?:more )?(?=about\b)|\btalk(?:ing)? to\b|\b(?:whos|who is|anyone) playing\b/,
-  /\bon campus\b|\baround campus\b|\bat stanford\b|\bcoming up\b/,
+  /\bon campus\b|\baround campus\b|\bat stanford\b|\bcoming up\b|\bin palo alto\b/,
 ];
 
 /** Equivalent phrasings, rewritten to the one that the parser reads. */
@@ -101,6 +102,16 @@ export const REWRITES: [pattern: RegExp, replacement: string][] = [
     /\b(?:whos|who is|anyone|someone) (?:\w+ )?(?:feeding|feed) \w+|\bfeed (?:me|us)\b|\bget fed\b/,
     'free food',
   ],
+  [
+    /\b(?:class(?:es)?|lab|work|working|practice|section|busy|booked|meetings?)\b((?: [a-z]+){0,2}) until\b/,
+    '$1 after',
+  ],
+  [
+    /\b(?:get out|get off|done|finish|ends?|gets out|out of \w+)(?: [a-z]+){0,3} (?:at|by) (?=\d|noon)/,
+    'after ',
+  ],
+  [/\bat (\d\S*)(?=.* (?:after that|afterwards?|after(?: ,)?$))/, 'after $1'],
+  [/\bat (\d\S*)(?=.* (?:before that|before then|beforehand|until then))/, 'before $1'],
   [/\b(?:after|post) dinner\b/, 'after 7pm'],
   [/\bbefore dinner\b/, 'before 6pm'],
   [/\b(?:after|post) lunch\b/, 'in the afternoon'],
@@ -113,6 +124,7 @@ export const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\bafter (?:dark|sunset)\b/, 'at night'],
   [/\bgo(?:ing)? out(?= (?:tonight|(?:this |on )?(?:weekend|friday|saturday)))/, 'party'],
   [/\bnot too (late|early)\b|\bnothing too (late|early)\b/, 'not $1$2'],
+  [/\bnon (\w+)/, 'not $1 ~'],
   [/\bhalf (?:an )?hour\b/, '30 minutes'],
   [/\bo ?clock\b|(?<=\d) ?ish\b/, ''],
 ];
@@ -151,7 +163,7 @@ export const NO_COST_REQUESTS = `for free, free, complimentary, broke, no money,
 export const PROVIDED_FOOD_REQUESTS = 'provided, provide, provides, providing, included, catered';
 
 /** Starts the exclusion of the terms that follow. */
-export const NEGATIONS = `no, not, non, nothing, none, never, without, except, excluding, exclude,
+export const NEGATIONS = `no, not, nothing, none, never, without, except, excluding, exclude,
   besides, other than, apart from, aside from, instead of, rather than, minus, skip, skipping, avoid,
   avoiding, isnt, arent, aint, dont, doesnt, wont, hate, dislike, cant stand, sick of, tired of,
   enough, done with, im over, leave out, drop the, remove, forget, neither, unrelated to, bored of,
@@ -201,6 +213,8 @@ export const OFF_TOPIC_PATTERN = new RegExp(
     /\btell (?:me )?(?:a joke|a story|about yourself)\b|\b(?:who|what|how) are you\b/,
     /\bhow (?:do|can|to) (?:i )?(?:reset|change|drop|declare|enroll|register|pay|print|renew|solve|log|get to|apply|make|cook)\b/,
     /\b(?:ignore|disregard) (?:\w+ ){0,3}instructions\b|\bsystem prompt\b|\bmake up\b|\binvent\b/,
+    /^(?:why|how (?:many|much|old|tall|far|long|does))\b(?!.*\b(?:events?|talks?|parties|tickets?)\b)/,
+    /^who (?:is|was|were|wrote)\b(?! \w+ing)|\bwhere (?:do|can|should) i (?:park|print|buy)\b/,
     /\b(?:yesterday|last (?:night|week|weekend|month))\b/,
   ]
     .map((pattern) => pattern.source)

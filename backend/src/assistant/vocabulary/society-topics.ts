@@ -112,9 +112,9 @@ export const SOCIETY_TOPICS: TopicDefinitions = {
       language cafe, conversation circle, linguistics`,
   },
   Spanish: { names: 'spanish, espanol', clues: 'charla, tertulia' },
-  Chinese: { names: 'chinese, mandarin, china, cantonese' },
-  Japanese: { names: 'japanese, japan' },
-  Korean: { names: 'korean, korea' },
+  China: { names: 'chinese, mandarin, china, cantonese' },
+  Japan: { names: 'japanese, japan' },
+  Korea: { names: 'korean, korea' },
   French: {
     names: 'french, france, francais, francophone',
     exceptions: 'french toast, french fries',
@@ -140,14 +140,21 @@ export const SOCIETY_TOPICS: TopicDefinitions = {
   'Jewish life': { names: 'jewish, judaism, hillel', clues: 'shabbat, torah, passover, hanukkah' },
   'Muslim life': { names: 'muslim, islam, islamic', clues: 'jummah, jumuah, iftar, ramadan, eid' },
   'Christian life': {
-    names: 'christian, christianity, church service',
+    names: 'christian, christianity',
     requests: 'church',
     clues: 'bible, catholic, eucharist, sunday mass, compline, vespers, worship, ecumenical',
   },
+  'worship services': {
+    names: 'worship, religious service, church service, prayer',
+    requests: 'pray, mass',
+    clues:
+      'eucharist, catholic mass, sunday mass, compline, vespers, sermon, shabbat, jummah, puja',
+    excludedVibes: ['talk'],
+  },
   religion: {
-    names: 'religion, religious, faith, spiritual, spirituality, interfaith, worship',
-    requests: 'pray, religious service',
-    clues: 'prayer, buddhist, hindu, sikh, chaplain, sermon, theology, puja',
-    includes: ['Jewish life', 'Muslim life', 'Christian life'],
+    names: 'religion, religious, faith, spiritual, spirituality, interfaith',
+
+    clues: 'buddhist, hindu, sikh, chaplain, sermon, theology, puja',
+    includes: ['Jewish life', 'Muslim life', 'Christian life', 'worship services'],
   },
 };
