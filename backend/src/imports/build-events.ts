@@ -1,4 +1,5 @@
 import type { CampusEvent } from '@quadhop/domain/events/event';
+import { isEventCancelled } from '@quadhop/domain/hosting/save-rules';
 import { isOverlapping, type TimeWindow } from '@quadhop/domain/time/campus-time';
 
 import { getSha256 } from '../platform/hash';
@@ -11,6 +12,7 @@ import {
   type SourceRecord,
 } from './feed';
 import { getEventContent } from './normalize/event-content';
+import { getComparableText } from './normalize/plain-text';
 import { getSchedules } from './normalize/schedules';
 import type { VenueMatcher } from './normalize/venue-matcher';
 
@@ -28,6 +30,10 @@ export interface BuildOptions {
 export interface BuiltEvents {
   events: CampusEvent[];
   rejected: Rejection[];
+}
+
+interface BuiltRecord extends Pick<SourceRecord, 'key' | 'title'> {
+  events: CampusEvent[];
 }
 
 /** The id of every event that comes from the record `key` starts with this. */
@@ -68,41 +74,42 @@ function buildRecordEvents(record: SourceRecord, options: BuildOptions): CampusE
 
 /** Within one source, two records are one event only when title, start and venue all agree. */
 function getListingKey(event: CampusEvent): string {
-  return [event.startAt.getTime(), event.title, event.venueText].join('\n').toLowerCase();
+  return [event.startAt.getTime(), getComparableText(event.title), event.venueText].join('\n');
 }
 
 /** Turns each record of `feed` into events, in order of start time, or into a rejection. */
 export function buildEvents(feed: Feed, options: BuildOptions): BuiltEvents {
   const rejected = [...feed.rejected];
-  const eventByListingKey = new Map<string, CampusEvent>();
-  const eventIds = new Set<string>();
-
-  function addEvent(event: CampusEvent): boolean {
-    const listingKey = getListingKey(event);
-    const listedEvent = eventByListingKey.get(listingKey);
-    // An organizer who cancels a listing and posts it again leaves both in the feed.
-    const isRelisted = listedEvent?.status === 'cancelled' && event.status === 'published';
-    if (eventIds.has(event.id) || (listedEvent && !isRelisted)) return false;
-    eventIds.add(event.id);
-    eventByListingKey.set(listingKey, event);
-    return true;
-  }
-
+  const publishedRecords: BuiltRecord[] = [];
+  const cancelledRecords: BuiltRecord[] = [];
+  let occurrenceCount = 0;
   for (const record of feed.records) {
     const { key, title } = record;
     try {
       const events = buildRecordEvents(record, options);
-      const addedCount = events.filter(addEvent).length;
+      occurrenceCount += events.length;
       if (events.length === 0) rejected.push({ key, title, reason: 'outsideWindow' });
-      else if (addedCount === 0) rejected.push({ key, title, reason: 'duplicate' });
+      else if (events.some(isEventCancelled)) cancelledRecords.push({ key, title, events });
+      else publishedRecords.push({ key, title, events });
     } catch (error) {
       rejected.push(createRejection(key, title, error));
     }
-    assertOccurrenceCount(eventIds.size);
+    assertOccurrenceCount(occurrenceCount);
   }
 
-  const events = [...eventByListingKey.values()].sort(
-    (first, second) => first.startAt.getTime() - second.startAt.getTime(),
-  );
-  return { events, rejected };
+  const uniqueEvents: CampusEvent[] = [];
+  const usedKeys = new Set<string>();
+  // An organizer who cancels a listing and posts it again leaves both in the feed.
+  for (const { key, title, events } of [...publishedRecords, ...cancelledRecords]) {
+    const previousCount = uniqueEvents.length;
+    for (const event of events) {
+      const listingKey = getListingKey(event);
+      if (usedKeys.has(event.id) || usedKeys.has(listingKey)) continue;
+      usedKeys.add(event.id).add(listingKey);
+      uniqueEvents.push(event);
+    }
+    if (uniqueEvents.length === previousCount) rejected.push({ key, title, reason: 'duplicate' });
+  }
+  uniqueEvents.sort((first, second) => first.startAt.getTime() - second.startAt.getTime());
+  return { events: uniqueEvents, rejected };
 }

@@ -24,6 +24,9 @@ function parseId(text: string): string {
 
 function parseName(text: string): string {
   const name = text.normalize().replace(/\s+/g, ' ');
+  if (/\p{Control}/u.test(name)) {
+    throw new InvalidValueError(`name: ${JSON.stringify(name)} holds a control character`);
+  }
   if (name !== '' && name.length <= MAX_NAME_LENGTH) return name;
   throw new InvalidValueError(`name: "${name}" must be 1 to ${MAX_NAME_LENGTH} characters`);
 }
@@ -31,7 +34,7 @@ function parseName(text: string): string {
 /** Degrees never reach 1,000, so a comma can only be a decimal separator. */
 function parseDegrees(column: 'lat' | 'lng', text: string): number {
   const numberText = text.replace(',', '.').replace(/^\p{Dash}/u, '-');
-  if (/^[+-]?\d{1,3}\.\d+$/.test(numberText)) return Number(numberText);
+  if (/^[+-]?\d{1,3}\.\d+(?:e[+-]?\d+)?$/i.test(numberText)) return Number(numberText);
   throw new InvalidValueError(`${column}: "${text}" is not decimal degrees such as 37.42663`);
 }
 

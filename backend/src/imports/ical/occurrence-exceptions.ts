@@ -1,11 +1,13 @@
 import { addDays, type LocalDate, type TimeWindow } from '@quadhop/domain/time/campus-time';
 import { addMilliseconds } from '@quadhop/domain/time/durations';
 
+import { RecordError } from '../feed';
 import { findProperty, type EventComponent, type Property } from './components';
 import { getValueInstant, parseDateValue, type DateValue } from './date-values';
 import { parseComponent, type ParsedComponent } from './parse-component';
 import type { TimeZoneResolver } from './time-zones';
 
+const MAX_LISTED_DATE_COUNT = 5000;
 /** Some calendars write only what changed in an occurrence, so the master supplies these. */
 const INHERITED_NAMES = ['SUMMARY', 'DESCRIPTION', 'LOCATION', 'URL', 'CLASS', 'STATUS'];
 
@@ -23,11 +25,13 @@ export interface Override {
 
 /** Returns one property for each comma-separated value of the properties called `name`. */
 function getListedValues(component: EventComponent, name: string): Property[] {
-  return component
+  const values = component
     .filter((property) => property.name === name)
     .flatMap((property) =>
       (property.value.match(/[^,\s]+/g) ?? []).map((value) => ({ ...property, value })),
     );
+  if (values.length <= MAX_LISTED_DATE_COUNT) return values;
+  throw new RecordError('tooManyOccurrences', `${name} has over ${MAX_LISTED_DATE_COUNT} values`);
 }
 
 /**

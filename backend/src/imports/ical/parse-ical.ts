@@ -1,4 +1,5 @@
 import type { TimeWindow } from '@quadhop/domain/time/campus-time';
+import { SECOND_MS } from '@quadhop/domain/time/durations';
 
 import {
   assertOccurrenceCount,
@@ -10,6 +11,9 @@ import {
 import { getValue, splitCalendar, type EventComponent } from './components';
 import { expandSeries, type Series } from './expand-series';
 import { createTimeZoneResolver } from './time-zones';
+
+/** A rule that never occurs takes seconds to expand, and many would hold up every source. */
+const EXPANSION_TIMEOUT_MS = 60 * SECOND_MS;
 
 function getSequence(component: EventComponent): number {
   return Number(getValue(component, 'SEQUENCE')) || 0;
@@ -43,6 +47,7 @@ export function parseIcalFeed(bytes: Buffer, window: TimeWindow): Feed {
   const year = window.startAt.getUTCFullYear();
   const resolveTimeZone = createTimeZoneResolver(timeZoneDefinitions, year);
 
+  const deadlineMs = Date.now() + EXPANSION_TIMEOUT_MS;
   const records: SourceRecord[] = [];
   const rejected: Rejection[] = [];
   for (const series of groupSeries(eventComponents)) {
@@ -57,6 +62,9 @@ export function parseIcalFeed(bytes: Buffer, window: TimeWindow): Feed {
       rejected.push(createRejection(series.uid, title, error));
     }
     assertOccurrenceCount(records.length);
+    if (Date.now() > deadlineMs) {
+      throw new Error(`expanding the feed's recurrences exceeded ${EXPANSION_TIMEOUT_MS} ms`);
+    }
   }
   return { records, rejected, isComplete: true };
 }

@@ -16,6 +16,7 @@ const MAX_VENUE_TEXT_LENGTH = 100;
 /** A longer room is directions, which the source page gives. */
 const MAX_ROOM_LENGTH = 40;
 
+const ROOM_NUMBER_PATTERN = /^[A-Z]{0,2}\d[\w/-]{0,8}$/;
 const URL_PATTERN = /https?:\/\/\S+/gi;
 const ONLINE_WORD_PATTERN =
   /\b(?:zoom|online|virtual(?:ly)?|remote|webinar|webex|livestream|microsoft|teams|google meet)\b/;
@@ -52,12 +53,16 @@ function removePostalAddress(locationLine: string): string {
   return segments.slice(0, addressIndex === 0 ? 2 : addressIndex).join(', ');
 }
 
+/** Organizers often repeat one in the other: "Clark Center" and "Clark Center Auditorium". */
+function joinNameAndRoom(name: string, room: string): string {
+  if (room.length > MAX_ROOM_LENGTH || name.includes(room)) return name;
+  if (room.includes(name)) return room;
+  return `${name}, ${ROOM_NUMBER_PATTERN.test(room) ? `Room ${room}` : room}`;
+}
+
 function formatVenueText(locationLine: string, room: string): string {
-  const name = removePostalAddress(locationLine);
-  const isRoomUseful = room.length <= MAX_ROOM_LENGTH && !name.includes(room);
-  const text = isRoomUseful ? [name, room].filter(Boolean).join(', ') : name;
-  const labelledText = text.replace(/, ([A-Z]{0,2}\d[\w/-]{0,8})$/, ', Room $1');
-  return shortenText(labelledText, MAX_VENUE_TEXT_LENGTH);
+  const text = joinNameAndRoom(removePostalAddress(locationLine), room);
+  return shortenText(text, MAX_VENUE_TEXT_LENGTH) || UNLISTED_LOCATION_TEXT;
 }
 
 /** Returns where `record` takes place, or throws a `RecordError` when that is nowhere. */
@@ -84,7 +89,7 @@ export function getEventLocation(
   const position = coordinates ?? venue;
   return {
     venueId: isAtVenue ? venue.id : null,
-    venueText: formatVenueText(locationLine, room) || UNLISTED_LOCATION_TEXT,
+    venueText: formatVenueText(locationLine, room),
     lat: position?.lat ?? null,
     lng: position?.lng ?? null,
   };

@@ -11,13 +11,24 @@ const TYPE_RULES: VibeRule[] = [
   ['other', /exhibition|\btours?\b|film|screening|dates$|religious|support/i],
   ['study', /workshop|training|\bstudy\b/i],
   ['party', /\bsocial\b(?! (?:justice|science))|reception|\bpart(?:y|ies)\b/i],
+  ['music', /performance/i],
 ];
 
+/** Calendars file a football game under "Social" and a talk under "Workshop". */
+const TITLE_OVERRIDES: Partial<Record<Vibe, Vibe[]>> = {
+  party: ['food', 'sports', 'music'],
+  study: ['talk'],
+  music: ['other'],
+};
+
 const TITLE_RULES: VibeRule[] = [
-  ['other', /\b(?:deadlines?|exhibitions?|tours?)\b/i],
+  [
+    'other',
+    /\b(?:deadlines?|exhibitions?|tours?|auditions?|main stage|staged reading|comedy|improv)\b/i,
+  ],
   [
     'talk',
-    /\b(?:talks?|lectures?|seminars?|colloquium|symposium|panel|keynote|conference|conversations?|grand rounds|defense)\b/i,
+    /\b(?:talks?|lectures?|lectureship|presents(?=,)|seminars?|colloquium|symposium|panel|keynote|conference|conversation with|in conversation|grand rounds|defense)\b/i,
   ],
   [
     'music',
@@ -25,15 +36,15 @@ const TITLE_RULES: VibeRule[] = [
   ],
   [
     'sports',
-    /\b(?:soccer|football|basketball|volleyball|baseball|softball|hockey|tennis|lacrosse|rugby|water polo|swimming|golf|pickleball|yoga|pilates|zumba|cycling|hike|5k|fun run|intramurals?|workout)\b/i,
-  ],
-  [
-    'food',
-    /\b(?:food|pizza|lunch|luncheon|dinner|breakfast|brunch|bbq|barbecue|picnic|potluck|boba|coffee|ice cream|tasting|farmers['’]? market)\b/i,
+    /\b(?:soccer|football|basketball|volleyball|baseball|softball|hockey|tennis|lacrosse|rugby|water polo|swimming|golf|cross country|pickleball|yoga|pilates|zumba|cycling|hike|5k|fun run|intramurals?|workout)\b/i,
   ],
   [
     'party',
     /\b(?:party|mixer|reception|celebration|festival|gala|happy hour|game night|trivia|social(?! [a-z]))\b/i,
+  ],
+  [
+    'food',
+    /\b(?:food|pizza|lunch|luncheon|dinner|breakfast|brunch|bbq|barbecue|picnic|potluck|pancakes|boba|coffee|ice cream|tasting|farmers['’]? market)\b/i,
   ],
   [
     'study',
@@ -45,7 +56,10 @@ const TITLE_RULES: VibeRule[] = [
 const DESCRIPTION_RULES: VibeRule[] = [
   ['food', /\bfree (?:food|pizza|lunch|dinner|boba)\b/i],
   ['music', /\b(?:live music|concert|recital)\b/i],
-  ['talk', /\b(?:this (?:talk|lecture|seminar)\b|speakers?:|abstract:)/i],
+  [
+    'talk',
+    /\b(?:this (?:talk|lecture|seminar)\b|speakers?:)|(?:^|\n)abstract\b(?! (?:art|paint))/i,
+  ],
 ];
 
 function findVibe(rules: VibeRule[], texts: string[]): Vibe | undefined {
@@ -54,10 +68,8 @@ function findVibe(rules: VibeRule[], texts: string[]): Vibe | undefined {
 
 /** Derives the vibe from the source's types, then from keywords. */
 export function getVibe(types: string[], title: string, description: string): Vibe {
-  return (
-    findVibe(TYPE_RULES, types) ??
-    findVibe(TITLE_RULES, [title]) ??
-    findVibe(DESCRIPTION_RULES, [description]) ??
-    'other'
-  );
+  const typeVibe = findVibe(TYPE_RULES, types);
+  const titleVibe = findVibe(TITLE_RULES, [title]);
+  if (!typeVibe) return titleVibe ?? findVibe(DESCRIPTION_RULES, [description]) ?? 'other';
+  return titleVibe && TITLE_OVERRIDES[typeVibe]?.includes(titleVibe) ? titleVibe : typeVibe;
 }
