@@ -3,6 +3,7 @@ import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { passSchema } from '@quadhop/domain/passes/pass';
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { getCodeReference } from '../auth/stored-code';
 import { removeCommunityData } from '../moderation/remove-community-data';
 import { deletePass } from '../passes/delete-pass';
 import { readPassDocuments } from '../passes/pass-documents';
@@ -35,11 +36,12 @@ function removeFromBlockLists({ db, uid }: MemberContext): Promise<void> {
  * `users/{uid}` goes last of all: while it exists, the member can sign in and call this function
  * again, even without an Auth user. Unlike `deleteUser`, `deleteUsers` accepts a missing uid.
  */
-async function removeIdentity({ auth, db, uid }: MemberContext): Promise<void> {
+async function removeIdentity({ auth, db, uid, user }: MemberContext): Promise<void> {
   const { errors } = await auth.deleteUsers([uid]);
   if (errors[0]) throw errors[0].error;
   await db
     .batch()
+    .delete(getCodeReference(db, user.email))
     .delete(db.doc(`assistantUsage/${uid}`))
     .delete(db.doc(`profiles/${uid}`))
     .delete(db.doc(`users/${uid}`))

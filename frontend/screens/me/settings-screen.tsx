@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { Banner } from '../../components/ui/banner';
 import { RowGroup } from '../../components/ui/card';
 import { SectionHeader } from '../../components/ui/headers';
+import type { IconName } from '../../components/ui/icon';
 import { ListRow, SwitchRow } from '../../components/ui/list-row';
 import { ScrollScreen } from '../../components/ui/screen';
+import { useLocationSharing } from '../../hooks/assistant/use-location-sharing';
 import { useNotificationPermission } from '../../hooks/passes/use-notification-permission';
 import { useAction } from '../../hooks/use-action';
 import { useIsOnline } from '../../hooks/use-device';
@@ -14,12 +16,12 @@ import { useLocation } from '../../hooks/use-location';
 import { useMember, useUpdateMember } from '../../hooks/use-member';
 import { useOverlays } from '../../hooks/use-overlays';
 
-type SettingName = 'isReminderEnabled' | 'isEmailEnabled' | 'shareLocationWithAssistant';
+type SettingName = 'isReminderEnabled' | 'isEmailEnabled';
 
-interface SettingRowProps extends Pick<
-  Parameters<typeof SwitchRow>[0],
-  'icon' | 'label' | 'description'
-> {
+interface SettingRowProps {
+  icon: IconName;
+  label: string;
+  description: string;
   name: SettingName;
   /** Called when the member turns the setting on. */
   onEnable?(): void;
@@ -50,6 +52,7 @@ export function SettingsScreen(): ReactElement {
   const { openSettings } = useLinks();
   const notifications = useNotificationPermission();
   const location = useLocation();
+  const locationSharing = useLocationSharing();
   const isNotificationMissing =
     notifications.permission !== null && notifications.permission !== 'granted';
   const isNotificationBlocked = notifications.permission === 'blocked';
@@ -93,8 +96,10 @@ export function SettingsScreen(): ReactElement {
       </RowGroup>
       <SectionHeader title="Sharing" />
       <RowGroup>
-        <SettingRow
-          name="shareLocationWithAssistant"
+        <SwitchRow
+          isOn={locationSharing.isOn}
+          onChange={locationSharing.setIsOn}
+          isDisabled={!isOnline}
           icon="sparkles-outline"
           label="Share my location with the assistant"
           description="When this is off, the assistant asks you for a place"

@@ -1,0 +1,66 @@
+import { FAKE_STORAGE_KEYS } from '@quadhop/dev/fakes/passes/storage-keys';
+import { expect, type Locator, type Page } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+
+export function getPassQrCode(page: Page): Locator {
+  return page.getByRole('img', { name: 'Pass QR code' });
+}
+
+export function getPassStatusBadge(page: Page, label: 'Active' | 'Used' | 'Revoked'): Locator {
+  return page.getByRole('status').filter({ hasText: label, visible: true });
+}
+
+/** Decodes the pixels of the QR code that the Pass screen draws. */
+export async function readPassCode(page: Page): Promise<string> {
+  const { data, width, height } = PNG.sync.read(await getPassQrCode(page).screenshot());
+  const qrCode = jsQR(new Uint8ClampedArray(data), width, height);
+  if (!qrCode)
+    throw new Error(`the ${width}×${height} image of the pass holds no readable QR code`);
+  return qrCode.data;
+}
+
+/** RSVPs on the open event detail, and returns the text of the pass's QR code. */
+export async function rsvpAndReadCode(page: Page): Promise<string> {
+  await page.getByRole('button', { name: 'RSVP', exact: true }).click();
+  return readPassCode(page);
+}
+
+/** Opens the scanner from the open event detail. */
+export async function openScanner(page: Page): Promise<void> {
+  await page.getByRole('button', { name: 'Scan passes' }).click();
+  await page.getByLabel('Code in view').waitFor();
+}
+
+export function getScanResult(page: Page): Locator {
+  return page.getByRole('status', { name: 'Scan result' });
+}
+
+/** Puts `code` in the camera's view, where it stays until it is replaced or removed. */
+export async function showCodeToScanner(page: Page, code: string): Promise<void> {
+  await page.getByLabel('Code in view').fill(code);
+}
+
+/** Takes the code out of view, and waits until the scanner would read it again. */
+export async function removeCodeFromScanner(page: Page): Promise<void> {
+  await showCodeToScanner(page, '');
+  await expect(getScanResult(page)).toBeHidden();
+}
+
+/** Sets what the fake answers from the next page load on. */
+export async function setFakePermission(
+  page: Page,
+  name: 'cameraPermission' | 'notificationPermission',
+  status: 'undetermined' | 'denied' | 'blocked',
+): Promise<void> {
+  await page.addInitScript(({ key, value }) => localStorage.setItem(key, value), {
+    key: FAKE_STORAGE_KEYS[name],
+    value: status,
+  });
+}
+
+/** Returns the local notifications that a phone would have pending. */
+export async function readReminders(page: Page): Promise<{ eventId: string; triggerAt: string }[]> {
+  const text = await page.evaluate((key) => localStorage.getItem(key), FAKE_STORAGE_KEYS.reminders);
+  return JSON.parse(text ?? '[]');
+}
