@@ -1,7 +1,7 @@
 /** Sample events that other sample data and tests refer to. */
 export const SAMPLE_EVENT_IDS = {
   /** In progress. `host` and `cohost` run it, and some of its passes are used. */
-  inProgress: 'sample-night-market',
+  inProgress: 'sample-free-tacos',
   /** Nearly full, with a flyer and a song. `member` holds a pass. */
   jazzConcert: 'sample-jazz-under-the-oaks',
   robotDemo: 'sample-robot-sumo',

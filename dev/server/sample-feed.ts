@@ -12,4 +12,6 @@ export interface SampleFeedGroup {
   feeds: SampleFeed[];
   /** Returns the variables and secrets that point the functions at `<feedsUrl>/<id>`. */
   getEnvironment(feedsUrl: string): Record<string, string>;
+  /** The values for the real sources. A variable of the same name in the shell overrides each. */
+  liveEnvironment: Record<string, string>;
 }
