@@ -1,0 +1,48 @@
+import { getAppUrl, getFunctionsUrl } from '@quadhop/dev/addresses';
+import { CAMPUS } from '@quadhop/domain/campus';
+import type { Coordinates } from '@quadhop/domain/geo/distance';
+import type { Page } from '@playwright/test';
+
+export async function grantLocation(
+  page: Page,
+  { lat, lng }: Coordinates = CAMPUS.center,
+): Promise<void> {
+  await page.context().setGeolocation({ latitude: lat, longitude: lng });
+  await page.context().grantPermissions(['geolocation']);
+}
+
+/** Chromium denies every permission that a grant leaves out. */
+export async function denyLocation(page: Page): Promise<void> {
+  await page.context().clearPermissions();
+  await page.context().grantPermissions([]);
+}
+
+/** Enters airplane mode. The app's own files stay available, so `page.reload()` is a cold start. */
+export async function goOffline(page: Page): Promise<void> {
+  await page.route(`${getAppUrl()}/**`, async (route) => {
+    await route.fulfill({ response: await route.fetch() });
+  });
+  await page.context().setOffline(true);
+}
+
+export async function goOnline(page: Page): Promise<void> {
+  await page.context().setOffline(false);
+  await page.unroute(`${getAppUrl()}/**`);
+}
+
+/** Makes the next call of a function fail before it reaches the server. */
+export async function failNextCall(page: Page, functionName: string): Promise<void> {
+  await page.route(`${getFunctionsUrl()}/${functionName}`, (route) => route.abort(), { times: 1 });
+}
+
+/** Lets the next call of a function run on the server, and then drops its response. */
+export async function loseNextResponse(page: Page, functionName: string): Promise<void> {
+  await page.route(
+    `${getFunctionsUrl()}/${functionName}`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
