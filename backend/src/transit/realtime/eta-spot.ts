@@ -129,7 +129,8 @@ function createTripUpdate(
     relationship: run ? 'scheduled' : 'added',
     headsign: vendorRoute?.name ?? null,
     delaySeconds: null,
-    startsAtNextStop: true,
+    // A following trip has not started, so none of its stops is passed.
+    startsAtNextStop: scheduleNumber === vehicle.scheduleNumber,
     stopUpdates: createStopUpdates(conversion, predictions, stops),
     vehicleId: vehicle.equipmentID,
     updatedAtMs: Math.min(vehicle.receiveTime, fetchedAtMs),
