@@ -8,6 +8,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { FakeMapView } from './map-view';
 
+// A phone's multiline input grows with its text.
+document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+
 const STATUS_BY_PERMISSION_STATE: Record<PermissionState, PermissionStatus> = {
   prompt: 'undetermined',
   granted: 'granted',

@@ -1,5 +1,5 @@
 // Hermes's Intl is incomplete, so all zone arithmetic uses js-joda and its bundled zone data.
-import { Instant, LocalDateTime, ZoneId, ZoneOffset } from '@js-joda/core';
+import { Instant, ZoneId, type ZoneRules } from '@js-joda/core';
 import '@js-joda/timezone/dist/js-joda-timezone-60-year-range.js';
 
 import { CAMPUS } from '../campus';
@@ -20,9 +20,16 @@ export interface TimeWindow {
   endAt: Date;
 }
 
+const rulesByTimeZone = new Map<string, ZoneRules>();
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const rules = rulesByTimeZone.get(timeZone) ?? ZoneId.of(timeZone).rules();
+  rulesByTimeZone.set(timeZone, rules);
+  return rules.offset(Instant.ofEpochMilli(epochMs)).totalSeconds() * SECOND_MS;
+}
+
 export function getLocalTime(instant: Date, timeZone: string = CAMPUS.timeZone): LocalTime {
-  const offset = ZoneId.of(timeZone).rules().offset(Instant.ofEpochMilli(instant.getTime()));
-  const wallClock = new Date(instant.getTime() + offset.totalSeconds() * SECOND_MS);
+  const wallClock = new Date(instant.getTime() + getOffsetMs(instant.getTime(), timeZone));
   return {
     date: wallClock.toISOString().slice(0, 10),
     minuteOfDay: wallClock.getUTCHours() * 60 + wallClock.getUTCMinutes(),
@@ -44,8 +51,13 @@ export function getInstant(
   timeZone: string = CAMPUS.timeZone,
 ): Date {
   const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
-  const wallClock = LocalDateTime.ofInstant(Instant.ofEpochMilli(wallClockMs), ZoneOffset.UTC);
-  return new Date(wallClock.atZone(ZoneId.of(timeZone)).toInstant().toEpochMilli());
+  // js-joda's `atZone` gives the same result, but is too slow to call for each day of a list.
+  const offsetBeforeMs = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetAfterMs = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const validOffsetMs = [offsetBeforeMs, offsetAfterMs].find(
+    (offsetMs) => getOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
+  );
+  return new Date(wallClockMs - (validOffsetMs ?? offsetBeforeMs));
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -15,6 +15,7 @@ import { EventHosts } from '../../components/events/event-hosts';
 import { SongLink } from '../../components/events/song-link';
 import { VIBE_ICONS } from '../../components/events/vibe-icons';
 import { HostPanel } from '../../components/hosting/host-panel';
+import { InvitationCard } from '../../components/hosting/invitation-card';
 import { GetThereCard } from '../../components/map/get-there-card';
 import { RsvpBar } from '../../components/passes/rsvp-bar';
 import { AppText } from '../../components/ui/app-text';
@@ -91,7 +92,11 @@ function EventDetail({
             />
           )}
           <EventFacts event={event} now={now} />
-          {isHostOrCoHost(event, member.id) && <HostPanel event={event} />}
+          {isHostOrCoHost(event, member.id) ? (
+            <HostPanel event={event} />
+          ) : (
+            <InvitationCard event={event} />
+          )}
           {canTravel && <GetThereCard event={event} />}
           {event.song && <SongLink song={event.song} />}
           {event.description !== '' && (

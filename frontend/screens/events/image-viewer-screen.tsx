@@ -2,12 +2,13 @@ import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PinchZoom } from '../../components/ui/pinch-zoom';
 import { EmptyState } from '../../components/ui/empty-state';
 import { IconButton } from '../../components/ui/icon-button';
 import { LightStatusBar } from '../../components/ui/light-status-bar';
+import { PinchZoom } from '../../components/ui/pinch-zoom';
 import { ScrollScreen } from '../../components/ui/screen';
 import { useScreenInsets } from '../../components/ui/screen-insets';
+import { useShareImage } from '../../hooks/hosting/use-share-image';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FIXED_COLORS, SPACING } from '../../styles/tokens';
 
@@ -17,6 +18,7 @@ export function ImageViewerScreen({
 }: RootScreenProps<'ImageViewer'>): ReactElement {
   const { url, label } = route.params;
   const insets = useScreenInsets();
+  const shareImage = useShareImage();
   const [hasFailed, setHasFailed] = useState(false);
 
   if (hasFailed) {
@@ -36,6 +38,7 @@ export function ImageViewerScreen({
       <LightStatusBar />
       <View style={[styles.header, { top: insets.top }]}>
         <IconButton label="Close" icon="close" onPress={navigation.goBack} />
+        <IconButton label="Share picture" icon="share-outline" onPress={() => shareImage(url)} />
       </View>
       <PinchZoom>
         <Image
