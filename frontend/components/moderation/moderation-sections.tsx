@@ -20,7 +20,7 @@ export function ReportsSection(): ReactElement {
     <ModerationList
       sources={[reports]}
       items={groupReportsByTarget(reports.data ?? [])}
-      getKey={getTargetKey}
+      getKey={(group) => getTargetKey(group)}
       renderItem={(group) => <ReportCard group={group} />}
       emptyState={{
         icon: 'shield-checkmark-outline',
