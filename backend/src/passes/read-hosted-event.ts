@@ -1,17 +1,16 @@
 import { AppError } from '@quadhop/domain/errors/app-error';
-import { eventSchema, isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
+import { isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
 
+import { getEventRecord } from '../events/event-access';
 import type { MemberContext } from '../platform/context';
-import { parseDocument } from '../platform/documents';
 
 /** Returns the event, or refuses unless the caller is its host or a co-host. */
 export async function readHostedEvent(
-  { db, uid }: MemberContext,
+  context: MemberContext,
   eventId: string,
 ): Promise<CampusEvent> {
-  const event = parseDocument(eventSchema, await db.doc(`events/${eventId}`).get());
-  if (!event) throw new AppError('eventNotFound', `event ${eventId} does not exist`);
-  if (!isHostOrCoHost(event, uid)) {
+  const { event } = await getEventRecord(context, eventId);
+  if (!isHostOrCoHost(event, context.uid)) {
     throw new AppError('notEventHost', `the caller is not a host or co-host of event ${eventId}`);
   }
   return event;
