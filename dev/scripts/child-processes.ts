@@ -2,7 +2,7 @@ import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process'
 import { once } from 'node:events';
 import path from 'node:path';
 
-import { registerCleanup, ScriptError } from './script-lifecycle';
+import { assertNotExiting, registerCleanup, ScriptError } from './script-lifecycle';
 
 const STOP_TIMEOUT_MS = 30_000;
 
@@ -22,6 +22,7 @@ export function startProcess(
   args: string[],
   options: SpawnOptions = {},
 ): ChildProcess {
+  assertNotExiting();
   const child = spawn(command, args, {
     cwd: ROOT_DIRECTORY,
     stdio: 'inherit',

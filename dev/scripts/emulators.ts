@@ -46,7 +46,9 @@ export async function startEmulators(listenHost: string): Promise<void> {
 
   let lastLine = '';
   let isReady = false;
-  child.on('close', () => failScript(new ScriptError(`The emulators stopped: ${lastLine}`)));
+  child.on('close', () => {
+    if (!child.killed) failScript(new ScriptError(`The emulators stopped: ${lastLine}`));
+  });
 
   await new Promise<void>((resolve, reject) => {
     lines.on('line', (styledLine) => {

@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 
 import which from 'which';
@@ -26,6 +27,11 @@ export function getChromiumPath(): string {
   const chromiumPath = commands.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (chromiumPath) return chromiumPath;
   throw new ScriptError('Chromium was not found: install it, or set CHROMIUM_PATH to its binary.');
+}
+
+export function assertRealDataAvailable(): void {
+  if (existsSync(process.env.REAL_DATA_DIRECTORY ?? '')) return;
+  throw new ScriptError('REAL_DATA_DIRECTORY must name the directory of captured feeds.');
 }
 
 export async function assertPortsFree(ports: number[], listenHost: string): Promise<void> {

@@ -8,6 +8,7 @@ const TERMINATION_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 export class ScriptError extends Error {}
 
 const cleanups: Cleanup[] = [];
+let cleanupQueue = Promise.resolve();
 let isExiting = false;
 
 /** Cleanups run in reverse order when the script ends, fails or is interrupted. */
@@ -15,14 +16,17 @@ export function registerCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
-export async function runCleanups(): Promise<void> {
-  for (let cleanup = cleanups.pop(); cleanup; cleanup = cleanups.pop()) {
-    try {
-      await cleanup();
-    } catch (error) {
-      console.error(error);
-    }
+/** Calls share one queue, so an exit also waits for the cleanups that are already running. */
+export function runCleanups(): Promise<void> {
+  for (const cleanup of cleanups.splice(0).reverse()) {
+    cleanupQueue = cleanupQueue.then(cleanup).catch(console.error);
   }
+  return cleanupQueue;
+}
+
+/** An interrupted script keeps running during its cleanups, and must start nothing more. */
+export function assertNotExiting(): void {
+  if (isExiting) throw new ScriptError('The script is exiting.');
 }
 
 export function exitScript(exitCode: number): void {
@@ -34,6 +38,11 @@ export function exitScript(exitCode: number): void {
 export function failScript(error: unknown): void {
   if (!isExiting) console.error(error instanceof ScriptError ? error.message : error);
   exitScript(1);
+}
+
+/** Never resolves, so the script runs until a signal or `exitScript` ends it. */
+export function waitForExit(): Promise<never> {
+  return new Promise(() => undefined);
 }
 
 export function runScript(main: () => Promise<void>): void {
