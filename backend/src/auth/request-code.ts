@@ -5,7 +5,7 @@ import { isUniversityAddress } from '@quadhop/domain/auth/email-address';
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MINUTES,
-  RESEND_INTERVAL_MS,
+  getResendWaitSeconds,
 } from '@quadhop/domain/auth/sign-in-code';
 import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
@@ -47,7 +47,7 @@ function createCode(): string {
 async function hasRecentCode({ db, now }: PublicContext, email: string): Promise<boolean> {
   const storedCode = parseDocument(storedCodeSchema, await getCodeReference(db, email).get());
   if (!storedCode || getRemainingAttemptCount(storedCode) === 0) return false;
-  return now < addMilliseconds(storedCode.sentAt, RESEND_INTERVAL_MS);
+  return getResendWaitSeconds(storedCode.sentAt, now) > 0;
 }
 
 /** The total comes last, so that a request which a narrower limit refuses does not use it up. */

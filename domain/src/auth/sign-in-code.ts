@@ -13,3 +13,9 @@ export const signInCodeSchema = z.string().regex(/^\d*$/).length(CODE_LENGTH);
 export function getCodeDigits(text: string): string {
   return text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
+
+/** Returns the whole seconds, from 30 down to 0, until another code can be sent. */
+export function getResendWaitSeconds(sentAt: Date, now: Date): number {
+  const elapsedMs = Math.max(0, now.getTime() - sentAt.getTime());
+  return Math.max(0, Math.ceil((RESEND_INTERVAL_MS - elapsedMs) / SECOND_MS));
+}

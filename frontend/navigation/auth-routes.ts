@@ -1,0 +1,4 @@
+export type AuthRoutes = {
+  SignIn: undefined;
+  CodeEntry: { email: string };
+};
