@@ -18,6 +18,10 @@ interface CitedEventProps {
   reason: string | undefined;
 }
 
+function getUrlHost(url: string): string {
+  return url.split('/')[2] ?? url;
+}
+
 /** Shows the event as it is now, so that an old reply reflects a later change or cancellation. */
 export function CitedEvent({ eventId, reason }: CitedEventProps): ReactElement {
   const styles = useStyles();
@@ -43,7 +47,7 @@ export function CitedEvent({ eventId, reason }: CitedEventProps): ReactElement {
   const footer = (
     <View style={styles.footer}>
       <AppText variant="footnote" color="textSecondary" style={styles.reason}>
-        {reason}
+        {reason ?? getUrlHost(event.sourceUrl)}
       </AppText>
       <Touchable
         role="link"

@@ -23,12 +23,13 @@ import { useOverlays } from '../../hooks/use-overlays';
 import { SPACING } from '../../styles/tokens';
 
 const LOW_MESSAGE_COUNT = 5;
+const MIN_LONG_LABEL_WIDTH = 350;
 /** Below this many points of height, counted at normal text size, the sharing card scrolls away. */
 const MIN_PINNED_CARD_HEIGHT = 680;
 
 export function AssistantScreen(): ReactElement {
   const insets = useScreenInsets();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isOnline = useIsOnline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { requestConfirmation } = useOverlays();
@@ -58,7 +59,7 @@ export function AssistantScreen(): ReactElement {
       <TabHeader title="Assistant">
         {remainingCount !== null && (
           <Tag
-            label={`${remainingCount} left today`}
+            label={`${remainingCount} left${width < MIN_LONG_LABEL_WIDTH ? '' : ' today'}`}
             tone={remainingCount <= LOW_MESSAGE_COUNT ? 'warning' : 'brand'}
           />
         )}

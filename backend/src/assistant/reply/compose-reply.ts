@@ -12,7 +12,7 @@ import { findWiderRequests } from './wider-requests';
 
 const NO_MATCH_TEXT = 'I found no matching events';
 const BROWSE_SUGGESTION = 'What’s on this week?';
-const MAX_QUOTE_LENGTH = 90;
+const MAX_QUOTE_LENGTH = 70;
 const SUGGESTED_VENUE_COUNT = 3;
 
 const EMPTY_ANSWER: Answer = {
@@ -55,7 +55,7 @@ export function composeNoMatchReply(query: Query, request: AssistantRequest): An
   const widerRequests = findWiderRequests(query, request);
   const [closest] = widerRequests;
   const advice = closest
-    ? `A wider search, for ${describeQuery(closest.query)}, finds ${closest.matchCount}.`
+    ? `A wider search has ${describeMatches(closest.matchCount, closest.query)}.`
     : 'Try a broader request, such as what’s on this week.';
   const otherText = query.offset > 0 ? 'more ' : '';
   return {
@@ -74,7 +74,8 @@ function formatQuote(quote: string, description: string): string {
 }
 
 function describeReason({ event, quote, walkingMinutes }: EventMatch, query: Query): string {
-  const reasons = quote ? [`Says “${formatQuote(quote, event.description)}”`] : [];
+  const isQuoteNew = quote !== null && !event.title.includes(quote);
+  const reasons = isQuoteNew ? [`Says “${formatQuote(quote, event.description)}”`] : [];
   if (query.place?.relation === 'near' && walkingMinutes !== null) {
     const origin = describeVenues(query.place);
     reasons.push(
@@ -90,11 +91,12 @@ function describeSelection(citedCount: number, matchCount: number, offset: numbe
   return `Here are the best ${citedCount}.`;
 }
 
-function describeMatchCount(matchCount: number, query: Query): string {
+/** "3 events tonight" or "1 match for jazz tonight" */
+function describeMatches(matchCount: number, query: Query): string {
   const description = describeQuery(query);
   return description.startsWith('events')
-    ? `I found ${description.replace('events', formatCount(matchCount, 'event'))}.`
-    : `I found ${formatCount(matchCount, 'match', 'matches')} for ${description}.`;
+    ? description.replace('events', formatCount(matchCount, 'event'))
+    : `${formatCount(matchCount, 'match', 'matches')} for ${description}`;
 }
 
 function describeProgress(events: SearchableEvent[], now: Date): string {
@@ -112,7 +114,7 @@ export function composeMatchReply(query: Query, matches: EventMatch[], now: Date
     .sort((first, second) => first.event.startAt.getTime() - second.event.startAt.getTime());
   const citedEvents = citedMatches.map((match) => match.event);
   const sentences = [
-    describeMatchCount(matches.length, query),
+    `I found ${describeMatches(matches.length, query)}.`,
     describeSelection(citedMatches.length, matches.length, query.offset),
     describeProgress(citedEvents, now),
     query.isFreeEntry && !citedEvents.some(isStatedFree)

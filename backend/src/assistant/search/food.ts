@@ -90,14 +90,14 @@ export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolea
   if (!hasFoodWord && event.vibe !== 'food' && !OFFER_PHRASE_PATTERN.test(text)) return null;
 
   const titleClauses = event.title.split(CLAUSE_SEPARATOR);
-  const clauses = [...event.description.split(CLAUSE_SEPARATOR), ...titleClauses].map((clause) =>
+  const clauses = [...titleClauses, ...event.description.split(CLAUSE_SEPARATOR)].map((clause) =>
     clause.trim(),
   );
   // Food that comes with a paid ticket is not free, unless the event says that it is.
   const isPaid = hasPrice(event) || /\b(?:meal swipe|meal plan|dining dollars)\b/.test(text);
   const offer = clauses.find((clause, index) => {
     const normalizedClause = normalizeText(clause);
-    const isTalkTitle = event.vibe === 'talk' && index >= clauses.length - titleClauses.length;
+    const isTalkTitle = event.vibe === 'talk' && index < titleClauses.length;
     const isCostStated =
       patterns.free.test(normalizedClause) || NO_COST_PATTERN.test(normalizedClause);
     return (!isPaid || isCostStated) && isOffer(normalizedClause, patterns, isTalkTitle);
