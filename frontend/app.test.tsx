@@ -84,6 +84,13 @@ it('shows the offline banner until the backend returns', async () => {
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
+it('reconnects at once when the phone comes back online', async () => {
+  const services = await renderSignedInApp();
+  act(() => services.setOnline(false));
+  act(() => services.setOnline(true));
+  expect(services.database.reconnect).toHaveBeenCalledTimes(1);
+});
+
 it('opens a link that arrived before sign-in', async () => {
   const services = createTestServices({
     user: null,

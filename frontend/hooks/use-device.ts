@@ -18,11 +18,15 @@ export function useIsReducedMotion(): boolean {
 
 /** Keeps the hooks above current. The root component calls it once. */
 export function useDeviceTracking(): void {
-  const { system } = useServices();
+  const { system, database } = useServices();
 
   useEffect(
-    () => system.subscribeToConnectivity((isOnline) => useDeviceStore.setState({ isOnline })),
-    [system],
+    () =>
+      system.subscribeToConnectivity((isOnline) => {
+        if (isOnline && !useDeviceStore.getState().isOnline) database.reconnect();
+        useDeviceStore.setState({ isOnline });
+      }),
+    [system, database],
   );
 
   useEffect(() => {

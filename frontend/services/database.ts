@@ -37,5 +37,7 @@ export interface Database {
   /** A document that is missing, or that the member may not read, is null. */
   subscribeToDocument<T>(query: DocumentQuery<T>, observer: Observer<T | null>): Unsubscribe;
   getDocuments<T>(query: CollectionQuery<T>): Promise<T[]>;
+  /** Retries the connection at once. Firestore's own retry can be a minute away. */
+  reconnect(): void;
   updateUser(uid: string, update: UserUpdate): Promise<void>;
 }

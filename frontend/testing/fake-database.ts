@@ -40,6 +40,7 @@ const OPERATORS: Record<FilterOperator, (actual: unknown, expected: unknown) => 
 export class FakeDatabase implements Database {
   readonly listeners = new Set<Listener>();
   private readonly collections = new Map<string, StoredDocument[]>();
+  readonly reconnect = jest.fn();
   private isReachable = true;
 
   /** Adds or replaces `documents`, and notifies the listeners. */

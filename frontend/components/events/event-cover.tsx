@@ -43,7 +43,7 @@ export function EventCover({
         <Image
           source={{ uri: imageUrl }}
           recyclingKey={imageUrl}
-          alt=""
+          accessibilityLabel=""
           contentFit="cover"
           style={StyleSheet.absoluteFill}
         />

@@ -12,7 +12,7 @@ import { GeneratedCover } from './generated-cover';
 import { VIBE_ICONS } from './vibe-icons';
 
 const COVER_HEIGHT = 210;
-const FLYER_HEIGHT = 330;
+const FLYER_HEIGHT = 340;
 
 /** The top of the detail screen. A flyer is shown whole, over a blurred copy of itself. */
 export function EventHero({ event }: { event: CampusEvent }): ReactElement {
@@ -36,19 +36,24 @@ export function EventHero({ event }: { event: CampusEvent }): ReactElement {
       }
       style={[
         styles.flyerArea,
-        { height: insets.top + FLYER_HEIGHT, paddingTop: insets.top + MIN_TOUCH_SIZE / 2 },
+        { height: insets.top + FLYER_HEIGHT, paddingTop: insets.top + MIN_TOUCH_SIZE + SPACING.xs },
       ]}
     >
       <GeneratedCover seed={event.id} vibe={event.vibe} />
       <Image
         source={{ uri: event.flyerThumbnailUrl ?? flyerUrl }}
-        alt=""
+        accessibilityLabel=""
         blurRadius={40}
         contentFit="cover"
         style={styles.backdrop}
       />
       <View style={[StyleSheet.absoluteFill, styles.scrim]} />
-      <Image source={{ uri: flyerUrl }} alt="" contentFit="contain" style={styles.flyer} />
+      <Image
+        source={{ uri: flyerUrl }}
+        accessibilityLabel=""
+        contentFit="contain"
+        style={styles.flyer}
+      />
     </Touchable>
   );
 }

@@ -22,8 +22,8 @@ function getStringHash(text: string): number {
 export function GeneratedCover({ seed, vibe }: { seed: string; vibe: Vibe }): ReactElement {
   const { base, ring } = VIBE_COLORS[vibe];
   const hash = getStringHash(seed) * 37;
-  const centerX = 55 + (hash % 45);
-  const centerY = 8 + (Math.floor(hash / 45) % 32);
+  const centerX = 20 + (hash % 80);
+  const centerY = 8 + (Math.floor(hash / 80) % 28);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: base }]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="xMidYMin slice">

@@ -44,7 +44,7 @@ export function ImageViewerScreen({
         <Image
           source={{ uri: url }}
           accessible
-          alt={label}
+          accessibilityLabel={label}
           contentFit="contain"
           onError={() => setHasFailed(true)}
           style={styles.image}

@@ -1,7 +1,9 @@
 import {
   collection,
+  disableNetwork,
   doc,
   documentId,
+  enableNetwork,
   getDocsFromServer,
   limit,
   onSnapshot,
@@ -131,6 +133,7 @@ export function createFirestoreDatabase(firestore: Firestore): Database {
       const snapshot = await getDocsFromServer(buildQuery(firestore, source)).catch(throwAppError);
       return snapshot.docs.flatMap((document) => parseDocument(source.schema, document) ?? []);
     },
+    reconnect: () => void disableNetwork(firestore).then(() => enableNetwork(firestore)),
     // A direct write stays pending for as long as the server is unreachable.
     updateUser: (uid, update) =>
       rejectAfterTimeout(
