@@ -8,6 +8,7 @@ import { useServices } from './use-services';
 export interface ImageUpload {
   /** The picked image while it uploads, and after its upload failed. Otherwise null. */
   pendingUri: string | null;
+  /** True from the opening of the picker, because encoding a large photo also takes a while. */
   isUploading: boolean;
   errorMessage: string | null;
   /** Opens the system picker and uploads the chosen image. */
@@ -33,6 +34,7 @@ const IDLE_STATE: UploadState = { pendingImage: null, errorMessage: null };
 export function useImageUpload(onUploaded: (image: UploadedImage) => void): ImageUpload {
   const { imagePicker, mediaStore } = useServices();
   const [{ pendingImage, errorMessage }, setState] = useState(IDLE_STATE);
+  const [isPicking, setIsPicking] = useState(false);
   // The result of an upload counts only while its image is the current one.
   const currentImageRef = useRef<PickedImage | null>(null);
 
@@ -69,16 +71,24 @@ export function useImageUpload(onUploaded: (image: UploadedImage) => void): Imag
     }
   }
 
-  function showPickerError(error: unknown): void {
-    currentImageRef.current = null;
-    setState({ pendingImage: null, errorMessage: getUserMessage(error) });
+  async function pickAndUploadImage(): Promise<void> {
+    if (isPicking) return;
+    setIsPicking(true);
+    try {
+      void uploadImage(await imagePicker.pickImage());
+    } catch (error) {
+      currentImageRef.current = null;
+      setState({ pendingImage: null, errorMessage: getUserMessage(error) });
+    } finally {
+      setIsPicking(false);
+    }
   }
 
   return {
     pendingUri: pendingImage?.image.uri ?? null,
-    isUploading: pendingImage !== null && errorMessage === null,
+    isUploading: isPicking || (pendingImage !== null && errorMessage === null),
     errorMessage,
-    pickImage: () => void imagePicker.pickImage().then(uploadImage, showPickerError),
+    pickImage: () => void pickAndUploadImage(),
     retryUpload: () => void uploadImage(pendingImage),
     cancelUpload,
     discardImage(image) {

@@ -1,5 +1,5 @@
 import { AppError } from '@quadhop/domain/errors/app-error';
-import { eventSchema, type CampusEvent } from '@quadhop/domain/events/event';
+import { eventSchema, isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
 import { MAX_CO_HOST_COUNT } from '@quadhop/domain/hosting/co-host-invite';
 import { isEventCancelled } from '@quadhop/domain/hosting/save-rules';
 import type { DocumentReference, Precondition } from 'firebase-admin/firestore';
@@ -31,6 +31,12 @@ export async function getEventRecord(
   const record = await findEventRecord(context, eventId);
   if (!record) throw new AppError('eventNotFound', `event ${eventId} does not exist`);
   return record;
+}
+
+export function assertHostOrCoHost(event: CampusEvent, uid: string): void {
+  if (!isHostOrCoHost(event, uid)) {
+    throw new AppError('notEventHost', `the caller is not a host or co-host of event ${event.id}`);
+  }
 }
 
 export function assertPrimaryHost(event: CampusEvent, uid: string): void {

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
-import { isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
+import type { CampusEvent } from '@quadhop/domain/events/event';
 import type { saveEventContract } from '@quadhop/domain/hosting/contracts';
 import type { EventDetails } from '@quadhop/domain/hosting/event-details';
 import { assertDetailsApplicable } from '@quadhop/domain/hosting/save-rules';
@@ -17,6 +17,7 @@ import { getDocumentData, parseDocument } from '../platform/documents';
 import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';
 import { retryOnConflict } from '../platform/retry-on-conflict';
 import {
+  assertHostOrCoHost,
   assertNotCancelled,
   assertPrimaryHost,
   findEventRecord,
@@ -86,9 +87,7 @@ async function updateEvent(
   details: EventDetails,
   expectedRevision: number,
 ): Promise<CampusEvent> {
-  if (!isHostOrCoHost(event, context.uid)) {
-    throw new AppError('notEventHost', `the caller is not a host or co-host of event ${event.id}`);
-  }
+  assertHostOrCoHost(event, context.uid);
   assertNotCancelled(event);
   const updatedEvent = { ...event, ...details };
   // A retry after a lost response finds its details already stored.

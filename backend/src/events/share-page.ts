@@ -35,12 +35,12 @@ function getEventContent(event: CampusEvent, isCancelled: boolean): PageContent 
   const imageUrl = httpUrlSchema.safeParse(event.flyerUrl).data ?? null;
   const heading = `<h1>${escapeHtml(event.title)}</h1>`;
   if (isCancelled) {
-    const summary = `This event was planned for ${schedule}.`;
+    const summary = `Was ${schedule}`;
     const bodyHtml = `<p class="overline">Cancelled</p>${heading}<p>${escapeHtml(summary)}</p>`;
     return { title: `Cancelled: ${event.title}`, summary, imageUrl, bodyHtml };
   }
   const bodyHtml = `<p class="overline">${escapeHtml(formatAbsoluteSchedule(event))}</p>${heading}
-<p>Open the event to see the details and RSVP.</p>
+<p>Details and RSVP are in the app.</p>
 <a class="button" href="${escapeHtml(getAppLinkUrl(event.shareSlug))}">Open in Quadhop</a>`;
   return { title: event.title, summary: schedule, imageUrl, bodyHtml };
 }

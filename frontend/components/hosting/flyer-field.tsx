@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ImageUpload } from '../../hooks/use-image-upload';
 import { useOverlays } from '../../hooks/use-overlays';
-import { createThemedStyles } from '../../styles/theme';
+import { createThemedStyles, useTheme } from '../../styles/theme';
 import { FIXED_COLORS, RADII, SPACING } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
@@ -23,6 +23,7 @@ export function FlyerField({
   onRemove,
 }: FlyerProps & { url: string | undefined }): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   const { showMenu } = useOverlays();
   const uri = upload.pendingUri ?? url;
 
@@ -33,7 +34,11 @@ export function FlyerField({
         onPress={upload.pickImage}
         style={[styles.tile, styles.emptyTile]}
       >
-        <Icon name="image-outline" size={26} color="brand" />
+        {upload.isUploading ? (
+          <ActivityIndicator color={colors.brand} aria-hidden />
+        ) : (
+          <Icon name="image-outline" size={26} color="brand" />
+        )}
         <AppText variant="caption" color="brand" isCentered>
           Add flyer
         </AppText>
@@ -58,7 +63,12 @@ export function FlyerField({
       onPress={showFlyerMenu}
       style={styles.tile}
     >
-      <Image source={{ uri }} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        accessibilityLabel=""
+        contentFit="cover"
+        style={StyleSheet.absoluteFill}
+      />
       {upload.pendingUri === null ? (
         <View style={styles.badge}>
           <Icon name="pencil" size={14} fixedColor={FIXED_COLORS.white} />

@@ -10,6 +10,7 @@ import { FlyerError, FlyerField } from './flyer-field';
 
 /** A longer title is set smaller, so that it stays beside the flyer. */
 const MAX_LARGE_TITLE_LENGTH = 36;
+const MAX_TITLE_SCALE = 1.4;
 
 /** The flyer, the title and the description. */
 export function HeadlineFields({ form }: { form: EventForm }): ReactElement {
@@ -27,6 +28,7 @@ export function HeadlineFields({ form }: { form: EventForm }): ReactElement {
             onChangeText={(title) => setValues({ title: title.replace(/[\r\n]+/g, ' ') })}
             maxLength={MAX_TITLE_LENGTH}
             autoFocus={values.title === ''}
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
             multiline
             scrollEnabled={false}
             returnKeyType="done"

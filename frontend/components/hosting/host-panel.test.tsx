@@ -2,7 +2,7 @@ import { cancelEventContract, deleteEventContract } from '@quadhop/domain/hostin
 import { buildEvent, buildUser } from '@quadhop/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { renderApp } from '../../testing/render-app';
 import { createTestServices, type TestServices } from '../../testing/test-services';
 

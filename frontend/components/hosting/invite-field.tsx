@@ -46,7 +46,7 @@ export function InviteField({ buttonLabel, coHostCount, action }: InviteFieldPro
     <View style={styles.field}>
       <TextField
         label="Their university e-mail"
-        placeholder="They must be a Quadhop member"
+        placeholder="Member’s address"
         icon="mail-outline"
         value={text}
         onChangeText={changeText}

@@ -7,9 +7,7 @@ import {
 import { isEventCancelled } from '@quadhop/domain/hosting/save-rules';
 import { formatCount } from '@quadhop/domain/format-count';
 
-import type { Confirmation } from '../../stores/overlay-store';
-import { useAction } from '../use-action';
-import { useOverlays } from '../use-overlays';
+import { useConfirmedAction } from '../use-confirmed-action';
 import { useServices } from '../use-services';
 import { useSession } from '../use-session';
 
@@ -31,69 +29,58 @@ function describeRevocation(event: CampusEvent): string {
 export function useHostActions(event: CampusEvent): HostActions {
   const { functions } = useServices();
   const { uid } = useSession();
-  const { requestConfirmation, showToast, showErrorToast } = useOverlays();
-  const action = useAction((sendRequest: () => Promise<unknown>) => sendRequest(), {
-    onError: showErrorToast,
-  });
+  const { run, isPending } = useConfirmedAction();
   const eventId = event.id;
 
-  async function runConfirmed(
-    confirmation: Confirmation,
-    sendRequest: () => Promise<unknown>,
-    successMessage: string,
-  ): Promise<boolean> {
-    const isApplied =
-      (await requestConfirmation({ ...confirmation, isDestructive: true })) &&
-      (await action.run(sendRequest));
-    if (isApplied) showToast(successMessage);
-    return isApplied;
-  }
-
   return {
-    isPending: action.isPending,
+    isPending,
     cancelEvent: () =>
-      runConfirmed(
-        {
+      run({
+        confirmation: {
           title: 'Cancel this event?',
-          message: `${describeRevocation(event)}It leaves the Events list, and its link says it was cancelled. You can’t undo this.`,
+          message: `${describeRevocation(event)}The event leaves the list, and its link says it was cancelled. You can’t undo this.`,
           confirmLabel: 'Cancel event',
           cancelLabel: 'Keep event',
+          isDestructive: true,
         },
-        () => functions.call(cancelEventContract, { eventId }),
-        'Event cancelled',
-      ),
+        perform: () => functions.call(cancelEventContract, { eventId }),
+        successMessage: 'Event cancelled',
+      }),
     deleteEvent: () =>
-      runConfirmed(
-        {
+      run({
+        confirmation: {
           title: 'Delete this event?',
           message: `${describeRevocation(event)}The event, its flyer and its link are removed for everyone. You can’t undo this.`,
           confirmLabel: 'Delete event',
           cancelLabel: 'Keep event',
+          isDestructive: true,
         },
-        () => functions.call(deleteEventContract, { eventId }),
-        'Event deleted',
-      ),
+        perform: () => functions.call(deleteEventContract, { eventId }),
+        successMessage: 'Event deleted',
+      }),
     leaveEvent: () =>
-      runConfirmed(
-        {
+      run({
+        confirmation: {
           title: 'Stop co-hosting?',
           message:
             'You won’t be able to edit this event or scan its passes unless the host invites you again.',
           confirmLabel: 'Stop co-hosting',
+          isDestructive: true,
         },
-        () => functions.call(removeCoHostContract, { eventId, userId: uid }),
-        'You’re no longer a co-host',
-      ),
+        perform: () => functions.call(removeCoHostContract, { eventId, userId: uid }),
+        successMessage: 'You’re no longer a co-host',
+      }),
     removeCoHost: (userId, name) =>
-      runConfirmed(
-        {
+      run({
+        confirmation: {
           title: `Remove ${name}?`,
           message:
             'They won’t be able to edit this event or scan its passes unless you invite them again.',
           confirmLabel: 'Remove',
+          isDestructive: true,
         },
-        () => functions.call(removeCoHostContract, { eventId, userId }),
-        `${name} was removed`,
-      ),
+        perform: () => functions.call(removeCoHostContract, { eventId, userId }),
+        successMessage: `${name} was removed`,
+      }),
   };
 }

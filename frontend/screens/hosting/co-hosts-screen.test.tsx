@@ -4,7 +4,8 @@ import { inviteCoHostContract, removeCoHostContract } from '@quadhop/domain/host
 import { buildEvent, buildUser } from '@quadhop/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, typeText } from '../../testing/hosting-actions';
+import { typeText } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { renderApp } from '../../testing/render-app';
 import { createTestServices, type TestServices } from '../../testing/test-services';
 

@@ -9,7 +9,8 @@ import { buildClub } from '@quadhop/domain/testing/community-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SONG_SEARCH_DEBOUNCE_MS } from '../../hooks/hosting/use-song-search';
-import { getLatestProps, pressButton, typeText } from '../../testing/hosting-actions';
+import { getLatestProps, typeText } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import { createTestServices, type TestServices } from '../../testing/test-services';
 
@@ -162,6 +163,14 @@ describe('a new event', () => {
     await pressButton('Add flyer');
     await pressButton('Publish');
     expect(screen.getByText(/The image didn’t upload/)).toBeOnTheScreen();
+    expect(getSaveRequests()).toEqual([]);
+  });
+
+  it('waits for a flyer that is still being encoded', async () => {
+    jest.mocked(services.imagePicker.pickImage).mockReturnValue(new Promise(() => {}));
+    await fillForm();
+    await pressButton('Add flyer');
+    await pressButton('Uploading flyer…');
     expect(getSaveRequests()).toEqual([]);
   });
 

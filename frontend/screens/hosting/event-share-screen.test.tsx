@@ -1,6 +1,6 @@
 import { buildEvent } from '@quadhop/domain/testing/builders';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { renderApp } from '../../testing/render-app';
 import { createTestServices, type TestServices } from '../../testing/test-services';
 

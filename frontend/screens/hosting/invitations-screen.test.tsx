@@ -3,7 +3,7 @@ import { answerCoHostInviteContract } from '@quadhop/domain/hosting/contracts';
 import { buildEvent, TEST_NOW } from '@quadhop/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { renderApp } from '../../testing/render-app';
 import { createTestServices, type TestServices } from '../../testing/test-services';
 

@@ -2,7 +2,7 @@ import { resolveShareLinkContract } from '@quadhop/domain/hosting/contracts';
 import { buildEvent } from '@quadhop/domain/testing/builders';
 import { screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import { createTestServices, type TestServices } from '../../testing/test-services';
 

@@ -34,7 +34,7 @@ async function fetchSongs(url: string): Promise<Song[]> {
 }
 
 /** Searches Apple's iTunes Search API, which needs no key. A malformed result is skipped. */
-export function createSongSearch(searchUrl: string = ITUNES_SEARCH_URL): SongSearch {
+export function createSongSearch(): SongSearch {
   return {
     search(query) {
       const parameters = new URLSearchParams({
@@ -44,7 +44,7 @@ export function createSongSearch(searchUrl: string = ITUNES_SEARCH_URL): SongSea
         country: 'US',
         limit: String(MAX_RESULT_COUNT),
       });
-      return fetchSongs(`${searchUrl}?${parameters}`).catch((error: unknown) => {
+      return fetchSongs(`${ITUNES_SEARCH_URL}?${parameters}`).catch((error: unknown) => {
         throw new AppError('songSearchFailed', `the song search failed: ${String(error)}`);
       });
     },
