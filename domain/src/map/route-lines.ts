@@ -1,6 +1,4 @@
-import polyline from '@mapbox/polyline';
-
-import type { Coordinates } from '../geo/distance';
+import { decodePath } from '../transit/decode-path';
 import type { TransitRoute } from '../transit/network';
 import type { MapPolyline } from './map-features';
 import { getEnclosingRegion, isRegionOverlapping, type MapRegion } from './region';
@@ -8,10 +6,6 @@ import { getEnclosingRegion, isRegionOverlapping, type MapRegion } from './regio
 export interface RouteLine extends Omit<MapPolyline, 'emphasis'> {
   routeId: string;
   region: MapRegion;
-}
-
-function decodePath(encodedPath: string): Coordinates[] {
-  return polyline.decode(encodedPath).map(([lat, lng]) => ({ lat, lng }));
 }
 
 export function getRouteLines(route: TransitRoute): RouteLine[] {

@@ -55,7 +55,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
             onRegionChange={setRegion}
           />
         </View>
-        <View style={[styles.overlay, { top: insets.top }]}>
+        <View testID="map-overlay" style={[styles.overlay, { top: insets.top }]}>
           <LayerControls />
           <TransitBanner />
         </View>
