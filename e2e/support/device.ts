@@ -26,6 +26,8 @@ export async function goOffline(page: Page): Promise<void> {
 }
 
 export async function goOnline(page: Page): Promise<void> {
+  // Chromium treats a page that `goOffline` served as public, and blocks its loopback requests.
+  await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(false);
   await page.unroute(`${getAppUrl()}/**`);
 }
