@@ -44,7 +44,7 @@ test('feed', async ({ page, createCommunityMember }) => {
   await captureScreen(page, 'feed-block-confirmation');
   await getButton(page, 'Not now').click();
 
-  await scrollToCard(page, 'Whoever left');
+  await (await scrollToCard(page, 'Whoever left')).scrollIntoViewIfNeeded();
   await createPost(await createCommunityMember());
   await expect(getButton(page, 'New posts')).toBeVisible();
   await captureScreen(page, 'feed-new-posts', WITH_VARIANTS);
@@ -148,10 +148,10 @@ test('blocked members', async ({ page, createCommunityMember }) => {
 
 test('clubs of an admin', async ({ page }) => {
   await openMeRow(page, getTestLogin('clubadmin'), 'My clubs');
-  await expect(getButton(page, 'Film Circle, Group')).toBeVisible();
+  await expect(getButton(page, 'Film Circle, Unverified group')).toBeVisible();
   await captureScreen(page, 'clubs', WITH_VARIANTS);
 
-  await getButton(page, 'Film Circle, Group').click();
+  await getButton(page, 'Film Circle, Unverified group').click();
   await expect(getButton(page, 'Remove Hana Kim')).toBeVisible();
   await captureScreen(page, 'club-unverified', WITH_VARIANTS);
   await getButton(page, 'Add an admin').click();
@@ -188,7 +188,7 @@ test('clubs of a new member', async ({ page, createCommunityMember }) => {
     verificationRequest: 'declined',
   } as const;
   const club = await createClub(member, fields);
-  await getButton(page, 'Chess Circle, Group').click();
+  await getButton(page, 'Chess Circle, Unverified group').click();
   await captureScreen(page, 'club-declined');
   await db.doc(`clubs/${club.id}`).update({ verificationRequest: 'pending' });
   await expect(page.getByText('Waiting for a moderator')).toBeVisible();

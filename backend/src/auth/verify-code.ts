@@ -5,7 +5,7 @@ import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
-import { findUserByEmail } from '../clubs/find-user-by-email';
+import { findUserByEmail } from '../accounts/find-user-by-email';
 import type { ServerContext } from '../platform/context';
 import { getDocumentData, parseDocument } from '../platform/documents';
 import { retryOnConflict } from '../platform/retry-on-conflict';

@@ -10,7 +10,7 @@ import { DAY_MS } from '@quadhop/domain/time/durations';
 import type { MemberContext } from '../platform/context';
 import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';
 import { assertClubAdmin, getAdministeredClub, updateClub } from './club-documents';
-import { findUserByEmail } from './find-user-by-email';
+import { findUserByEmail } from '../accounts/find-user-by-email';
 
 /** It counts misses too, because each call reveals whether an address belongs to a member. */
 const ADD_ADMIN_LIMIT: RateLimit = { name: 'addClubAdmin', maxCount: 30, windowMs: DAY_MS };

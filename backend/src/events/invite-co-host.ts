@@ -10,7 +10,7 @@ import {
 import type { findInviteeContract, inviteCoHostContract } from '@quadhop/domain/hosting/contracts';
 import { HOUR_MS } from '@quadhop/domain/time/durations';
 
-import { findUserByEmail } from '../clubs/find-user-by-email';
+import { findUserByEmail } from '../accounts/find-user-by-email';
 import type { MemberContext } from '../platform/context';
 import { getDocumentData, parseDocument } from '../platform/documents';
 import { consumeRateLimit, type RateLimit } from '../platform/rate-limit';

@@ -1,4 +1,4 @@
-import { findUserByEmail } from '../clubs/find-user-by-email';
+import { findUserByEmail } from '../accounts/find-user-by-email';
 import type { ServerContext } from '../platform/context';
 
 /** Rules and functions read `users/{uid}`, so the change applies to the member's next call. */

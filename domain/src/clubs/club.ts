@@ -57,5 +57,5 @@ export function removeAdmin(club: Club, uid: string): Club {
 export function getClubStatusLabel(club: Club): string {
   if (club.verified) return 'Verified club';
   if (club.adminIds.length === 0) return 'Closed group';
-  return 'Group';
+  return 'Unverified group';
 }

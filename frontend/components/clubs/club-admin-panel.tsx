@@ -80,11 +80,13 @@ export function ClubAdminPanel({ club }: { club: Club }): ReactElement {
         ))}
         {club.adminIds.length < MAX_CLUB_ADMIN_COUNT && (
           <ListRow
-            icon="person-add-outline"
+            leading={<IconTile name="person-add-outline" />}
             label="Add an admin"
             onPress={() => setIsSheetVisible(true)}
           />
         )}
+      </RowGroup>
+      <RowGroup>
         <ListRow
           icon="exit-outline"
           label={otherAdminIds.length === 0 ? 'Close this group' : 'Step down as admin'}

@@ -6,7 +6,7 @@ import type { Composer } from '../../hooks/feed/use-composer';
 import { useEvent } from '../../hooks/use-event';
 import { useMember } from '../../hooks/use-member';
 import { useNow } from '../../hooks/use-now';
-import { SPACING } from '../../styles/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../styles/tokens';
 import { Card } from '../ui/card';
 import { FieldError } from '../ui/field-error';
 import { IconButton } from '../ui/icon-button';
@@ -31,6 +31,7 @@ export function ComposerCard({ composer }: { composer: Composer }): ReactElement
   const { displayName } = useMember();
   const { draft, club, upload, updateDraft } = composer;
   const imageUri = upload.pendingUri ?? draft.image?.url;
+  const hasAttachment = imageUri !== undefined || draft.eventId !== null;
   return (
     <Card style={styles.card}>
       <PostByline
@@ -45,7 +46,7 @@ export function ComposerCard({ composer }: { composer: Composer }): ReactElement
         editable={!composer.publication.isPending}
         value={draft.text}
         onChangeText={(text) => updateDraft({ text })}
-        style={styles.input}
+        style={hasAttachment ? styles.shortInput : styles.tallInput}
       />
       {imageUri !== undefined && (
         <ComposerImage uri={imageUri} upload={upload} onRemove={composer.removeImage} />
@@ -59,8 +60,9 @@ export function ComposerCard({ composer }: { composer: Composer }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: SPACING.md },
-  input: { flexGrow: 1, minHeight: 88 },
+  card: { gap: SPACING.md },
+  shortInput: { minHeight: MIN_TOUCH_SIZE },
+  tallInput: { minHeight: 160 },
   eventRow: { flexDirection: 'row', alignItems: 'center', marginRight: -SPACING.sm },
   event: { flex: 1 },
 });

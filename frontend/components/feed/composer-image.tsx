@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { ImageUpload } from '../../hooks/use-image-upload';
-import { createThemedStyles } from '../../styles/theme';
-import { FIXED_COLORS, RADII, SPACING } from '../../styles/tokens';
+import { FIXED_COLORS, SPACING } from '../../styles/tokens';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
+import { ImageFrame } from './image-frame';
 
 interface ComposerImageProps {
   uri: string;
@@ -15,10 +14,8 @@ interface ComposerImageProps {
 }
 
 export function ComposerImage({ uri, upload, onRemove }: ComposerImageProps): ReactElement {
-  const styles = useStyles();
   return (
-    <View style={styles.frame}>
-      <Image source={{ uri }} alt="Your photo" contentFit="cover" style={StyleSheet.absoluteFill} />
+    <ImageFrame uri={uri} label="Your photo">
       {upload.pendingUri !== null && (
         <View style={[StyleSheet.absoluteFill, styles.scrim]}>
           {upload.isUploading ? (
@@ -37,17 +34,11 @@ export function ComposerImage({ uri, upload, onRemove }: ComposerImageProps): Re
       <View style={styles.remove}>
         <IconButton label="Remove photo" icon="close" onPress={onRemove} />
       </View>
-    </View>
+    </ImageFrame>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    aspectRatio: 4 / 3,
-    overflow: 'hidden',
-    borderRadius: RADII.input,
-    backgroundColor: colors.skeleton,
-  },
+const styles = StyleSheet.create({
   scrim: { alignItems: 'center', justifyContent: 'center', backgroundColor: FIXED_COLORS.scrim },
   remove: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
-}));
+});

@@ -45,8 +45,8 @@ export function BylineSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  text: { flex: 1 },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  text: { flex: 1, justifyContent: 'center' },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   name: { flexShrink: 1 },
   skeletonLines: { gap: 6 },

@@ -58,7 +58,7 @@ export function PostContent(props: PostContentProps): ReactElement {
       </View>
       {post.status === 'hidden' && <HiddenTag />}
       {post.text !== '' && <AppText selectable>{post.text}</AppText>}
-      {post.imageUrl !== null && <PostImage url={post.imageUrl} label="Photo in this post" />}
+      {post.imageUrl !== null && <PostImage url={post.imageUrl} />}
       {post.eventId !== null && (
         <LinkedEvent event={event?.status === 'hidden' ? null : event} now={now} />
       )}

@@ -1,43 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { createThemedStyles } from '../../styles/theme';
-import { RADII } from '../../styles/tokens';
-import { Icon } from '../ui/icon';
 import { Touchable } from '../ui/touchable';
+import { ImageFrame } from './image-frame';
 
-/** The frame has a fixed shape, so a loading image moves nothing. A tap shows the whole image. */
-export function PostImage({ url, label }: { url: string; label: string }): ReactElement {
-  const styles = useStyles();
+const LABEL = 'Photo in this post';
+
+export function PostImage({ url }: { url: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <Touchable
-      label={label}
+      label={LABEL}
       accessibilityHint="Opens the photo full screen"
-      onPress={() => navigation.navigate('ImageViewer', { url, label })}
-      style={styles.frame}
+      onPress={() => navigation.navigate('ImageViewer', { url, label: LABEL })}
     >
-      <Icon name="image-outline" size={28} color="textSecondary" />
-      <Image
-        source={{ uri: url }}
-        recyclingKey={url}
-        alt=""
-        contentFit="cover"
-        style={StyleSheet.absoluteFill}
-      />
+      <ImageFrame uri={url} label="" />
     </Touchable>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({
-  frame: {
-    aspectRatio: 4 / 3,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: RADII.input,
-    backgroundColor: colors.skeleton,
-  },
-}));

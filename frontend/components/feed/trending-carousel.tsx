@@ -105,7 +105,7 @@ export function TrendingSkeleton(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  section: { gap: SPACING.sm, marginTop: -SPACING.sm, marginBottom: SPACING.lg },
+  section: { gap: SPACING.sm, paddingBottom: SPACING.lg },
   carousel: { marginHorizontal: -SPACING.gutter },
   row: { flexDirection: 'row', gap: SPACING.md, overflow: 'hidden' },
   gutters: { paddingHorizontal: SPACING.gutter },

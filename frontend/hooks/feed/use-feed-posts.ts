@@ -48,7 +48,7 @@ export function useFeedPosts(): FeedPostsState {
     if (hasOlderPosts && isSettled) setFeedWindow(extendFeedWindow(feedWindow));
   }
 
-  // The list reports no end when it is empty, as it is when blocked members fill the window.
+  // Blocked members can fill the window, which leaves nothing to scroll.
   if (isNothingShown && newPosts.length === 0) loadOlderPosts();
 
   return {

@@ -73,7 +73,7 @@ export function ClubDetailScreen({
         isAdmin && (
           <IconButton
             label="Edit details"
-            icon="pencil-outline"
+            icon="create-outline"
             onPress={() => navigation.navigate('ClubForm', { clubId })}
           />
         )

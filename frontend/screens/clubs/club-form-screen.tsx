@@ -81,7 +81,7 @@ export function ClubFormScreen({ navigation, route }: RootScreenProps<'ClubForm'
       )}
       <TextField
         label="Name"
-        placeholder="What people call you"
+        placeholder="Such as Chess Circle"
         autoFocus={isNew}
         autoCapitalize="words"
         maxLength={MAX_CLUB_NAME_LENGTH}

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NewPostsPill } from '../../components/feed/new-posts-pill';
@@ -20,9 +20,16 @@ import { SPACING } from '../../styles/tokens';
 
 const END_THRESHOLD_SCREEN_COUNT = 0.3;
 
-function FeedHeader({ feed, now }: { feed: Feed; now: Date }): ReactElement | null {
+/**
+ * The list keeps its first visible item in position. The carousel is an item and not the list's
+ * header, so that posts arriving while the member is at the top do not scroll it away.
+ */
+const TRENDING_ROW = 'trending';
+type FeedRow = typeof TRENDING_ROW | PostDetails;
+
+function TrendingSection({ feed, now }: { feed: Feed; now: Date }): ReactElement {
   if (feed.isTrendingLoading) return <TrendingSkeleton />;
-  if (feed.trendingEvents.length === 0) return null;
+  if (feed.trendingEvents.length === 0) return <View style={styles.spacer} />;
   return <TrendingCarousel events={feed.trendingEvents} now={now} />;
 }
 
@@ -45,9 +52,8 @@ function FeedPlaceholder({ feed, onCompose }: { feed: Feed; onCompose(): void })
   );
 }
 
-function FeedFooter({ feed }: { feed: Feed }): ReactElement | null {
+function FeedEnd({ feed }: { feed: Feed }): ReactElement {
   const { source } = feed;
-  if (feed.items.length === 0) return null;
   if (!source.isOffline && (feed.hasOlderPosts || !source.isLive)) {
     return <PostSkeletons label="Loading older posts" count={1} />;
   }
@@ -65,7 +71,8 @@ export function FeedScreen(): ReactElement {
   const now = useNow();
   const feed = useFeed(now);
   const { source, endAt } = feed;
-  const listRef = useRef<FlashListRef<PostDetails>>(null);
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  const rows = useMemo((): FeedRow[] => [TRENDING_ROW, ...feed.items], [feed.items]);
   const openComposer = (): void => navigation.navigate('Composer');
 
   useScrollToTop(listRef);
@@ -88,17 +95,25 @@ export function FeedScreen(): ReactElement {
       <View style={styles.list}>
         <FlashList
           ref={listRef}
-          data={feed.items}
-          extraData={now}
-          keyExtractor={(item) => item.post.id}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <PostCard {...item} now={now} />
-            </View>
-          )}
-          ListHeaderComponent={<FeedHeader feed={feed} now={now} />}
-          ListEmptyComponent={<FeedPlaceholder feed={feed} onCompose={openComposer} />}
-          ListFooterComponent={<FeedFooter feed={feed} />}
+          data={rows}
+          keyExtractor={(row) => (row === TRENDING_ROW ? row : `post/${row.post.id}`)}
+          getItemType={(row) => (row === TRENDING_ROW ? row : 'post')}
+          renderItem={({ item: row }) =>
+            row === TRENDING_ROW ? (
+              <TrendingSection feed={feed} now={now} />
+            ) : (
+              <View style={styles.item}>
+                <PostCard {...row} now={now} />
+              </View>
+            )
+          }
+          ListFooterComponent={
+            feed.items.length === 0 ? (
+              <FeedPlaceholder feed={feed} onCompose={openComposer} />
+            ) : (
+              <FeedEnd feed={feed} />
+            )
+          }
           onEndReached={feed.loadOlderPosts}
           onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
           contentContainerStyle={{
@@ -115,6 +130,7 @@ export function FeedScreen(): ReactElement {
 const styles = StyleSheet.create({
   banner: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.md },
   list: { flex: 1 },
+  spacer: { height: SPACING.xs },
   item: { paddingBottom: SPACING.md },
   loneState: { paddingTop: 4 * SPACING.xxl },
   endNote: { paddingVertical: SPACING.md },
