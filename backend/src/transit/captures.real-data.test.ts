@@ -96,7 +96,8 @@ describe('captured GTFS-Realtime', () => {
   it.each([
     ['caltrain-2026-02', CALTRAIN_NOW, 25],
     ['caltrain-2023-11', '2023-11-07T17:05:34-08:00', 19],
-    ['bart-2026-10', BART_NOW, 74],
+    // 74 entities match, and two of them describe one trip.
+    ['bart-2026-10', BART_NOW, 73],
     [BLOOMINGTON, '2026-08-26T10:02:44-04:00', 28],
   ])('trip updates of %s match scheduled trips', (directory, now, expectedCount) => {
     expect(loadView(directory, 'trip_updates.pb', now).timetable.updatedRunsByTrip.size).toBe(

@@ -18,6 +18,31 @@ export interface Dialect {
   hasBearing: boolean;
 }
 
+export const CALTRAIN_DIALECT: Dialect = {
+  hasRouteId: true,
+  hasDelay: false,
+  hasStopSequence: false,
+  hasFinalStop: false,
+  hasVehicle: true,
+  hasBearing: false,
+};
+export const SAMTRANS_DIALECT: Dialect = {
+  hasRouteId: true,
+  hasDelay: true,
+  hasStopSequence: true,
+  hasFinalStop: true,
+  hasVehicle: true,
+  hasBearing: true,
+};
+export const BART_DIALECT: Dialect = {
+  hasRouteId: false,
+  hasDelay: true,
+  hasStopSequence: false,
+  hasFinalStop: false,
+  hasVehicle: false,
+  hasBearing: false,
+};
+
 export interface SampleAlert {
   header: string;
   description: string;

@@ -3,9 +3,12 @@ import { Router } from 'express';
 
 import { listRoutes, listStops, listVehicles } from './eta-spot-services';
 import {
+  BART_DIALECT,
+  CALTRAIN_DIALECT,
   encodeAlerts,
   encodeTripUpdates,
   encodeVehiclePositions,
+  SAMTRANS_DIALECT,
   type Dialect,
   type SampleAlert,
 } from './gtfs-realtime-feeds';
@@ -20,31 +23,6 @@ export interface RouterOptions {
   isStale(): boolean;
   getNowMs(): number;
 }
-
-const CALTRAIN_DIALECT: Dialect = {
-  hasRouteId: true,
-  hasDelay: false,
-  hasStopSequence: false,
-  hasFinalStop: false,
-  hasVehicle: true,
-  hasBearing: false,
-};
-const SAMTRANS_DIALECT: Dialect = {
-  hasRouteId: true,
-  hasDelay: true,
-  hasStopSequence: true,
-  hasFinalStop: true,
-  hasVehicle: true,
-  hasBearing: true,
-};
-const BART_DIALECT: Dialect = {
-  hasRouteId: false,
-  hasDelay: true,
-  hasStopSequence: false,
-  hasFinalStop: false,
-  hasVehicle: false,
-  hasBearing: false,
-};
 
 const CALTRAIN_ALERT: SampleAlert = {
   header: 'Palo Alto underpass partly closed',

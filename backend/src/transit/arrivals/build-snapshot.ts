@@ -7,7 +7,7 @@ import type * as z from 'zod';
 import { getOrCreate } from '../collections';
 import { formatInstant, qualifyNullableId, roundCoordinates } from '../wire-values';
 import { describeRun, findRunVehicle, isCurrentVehicle, type OperatorView } from './describe-run';
-import { findNextDeparture, isLastTrip, isRunning, listDepartures } from './list-departures';
+import { findNextDeparture, isRunning, listDepartures, selectLastTrips } from './list-departures';
 import { selectAlerts } from './select-alerts';
 import type { Departure, TrackedVehicle } from './timetable';
 import { getPublicTripId, getScheduledEstimate } from './trip-run';
@@ -27,18 +27,35 @@ function getDelaySeconds({ run, stopIndex, estimate }: Departure): number | null
   return Math.round((estimate.departureMs - scheduledMs) / SECOND_MS);
 }
 
-function describeArrival(view: OperatorView, stopId: string, departure: Departure): WireArrival {
+function describeArrivals(
+  view: OperatorView,
+  { stopId, departures }: StopDepartures,
+): WireArrival[] {
   const { operatorId, timetable } = view;
-  const vehicle = findRunVehicle(view, departure.run);
-  return Object.assign(describeRun(view, departure), {
-    operator: operatorId,
-    stopId: getQualifiedId(operatorId, stopId),
-    expectedAt: formatInstant(departure.estimate.departureMs),
-    delaySeconds: getDelaySeconds(departure),
-    isLastTrip: isLastTrip(timetable, stopId, departure),
-    vehicle: vehicle
-      ? { id: getQualifiedId(operatorId, vehicle.id), ...roundCoordinates(vehicle) }
-      : null,
+  const qualifiedStopId = getQualifiedId(operatorId, stopId);
+  const lastTrips = selectLastTrips(timetable, stopId, departures);
+  return departures.map((departure) => {
+    const vehicle = findRunVehicle(view, departure.run);
+    const { tripId, serviceDate, routeId, headsign, status, updatedAt } = describeRun(
+      view,
+      departure,
+    );
+    return {
+      operator: operatorId,
+      stopId: qualifiedStopId,
+      routeId,
+      headsign,
+      serviceDate,
+      status,
+      updatedAt,
+      tripId,
+      expectedAt: formatInstant(departure.estimate.departureMs),
+      delaySeconds: getDelaySeconds(departure),
+      isLastTrip: lastTrips.includes(departure),
+      vehicle: vehicle
+        ? { id: getQualifiedId(operatorId, vehicle.id), ...roundCoordinates(vehicle) }
+        : null,
+    };
   });
 }
 
@@ -65,7 +82,7 @@ function listNextService(
 ): WireArrival[] {
   if (departures.some(isRunning)) return [];
   const departure = findNextDeparture(view.timetable, stopId, view.nowMs + ARRIVAL_WINDOW_MS);
-  return departure ? [describeArrival(view, stopId, departure)] : [];
+  return departure ? describeArrivals(view, { stopId, departures: [departure] }) : [];
 }
 
 function listStopAlerts(
@@ -99,14 +116,12 @@ export function buildOperatorSnapshot(
     stopId,
     departures: listDepartures(timetable, stopId, range),
   }));
-  const arrivals = stops.flatMap(({ stopId, departures }) =>
-    departures.map((departure) => describeArrival(view, stopId, departure)),
-  );
+  const arrivals = stops.flatMap((stop) => describeArrivals(view, stop));
   const vehicles = includesVehicles ? [...timetable.vehiclesById.values()] : [];
   return {
     operatorId,
     status: 'available',
-    updatedAt: formatInstant(timetable.updatedAtMs),
+    updatedAt: timetable.updatedAt,
     vehicles: vehicles
       .filter((vehicle) => isCurrentVehicle(view, vehicle))
       .map((vehicle) => describeVehicle(view, vehicle)),

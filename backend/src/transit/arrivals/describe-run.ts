@@ -3,7 +3,7 @@ import type { OperatorId } from '@quadhop/domain/transit/operators';
 import type { ArrivalStatus, tripRunSchema } from '@quadhop/domain/transit/snapshot';
 import type * as z from 'zod';
 
-import { formatInstant, qualifyNullableId } from '../wire-values';
+import { qualifyNullableId } from '../wire-values';
 import type { Departure, Timetable, TrackedVehicle } from './timetable';
 import { getPublicTripId, type StopTimeEstimate, type TripRun } from './trip-run';
 
@@ -43,13 +43,13 @@ export function describeRun(
   { operatorId, timetable }: OperatorView,
   { run, stopIndex, estimate }: Departure,
 ): z.input<typeof tripRunSchema> {
-  const tripTimeMs = estimate.status === 'live' ? run.realtime?.updatedAtMs : undefined;
+  const tripUpdatedAt = estimate.status === 'live' ? run.realtime?.updatedAt : undefined;
   return {
     tripId: getPublicTripId(run.trip),
     serviceDate: run.day.date,
     routeId: qualifyNullableId(operatorId, run.pattern.routeId),
     headsign: getHeadsign(run, stopIndex),
     status: getArrivalStatus(estimate),
-    updatedAt: formatInstant(tripTimeMs ?? timetable.updatedAtMs),
+    updatedAt: tripUpdatedAt ?? timetable.updatedAt,
   };
 }

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@quadhop/domain/time/durations';
 
+import type { Pattern, Trip } from '../schedule/schedule';
+import type { ServiceDay } from '../schedule/service-calendar';
 import { findUpdatedRun, type Departure, type Timetable } from './timetable';
 import { getScheduledEstimate, getStartMs, type TripRun } from './trip-run';
-import type { Trip } from '../schedule/schedule';
-import type { ServiceDay } from '../schedule/service-calendar';
 
 const NEXT_SERVICE_DAY_COUNT = 7;
 const LAST_TRIP_GAP_MS = 4 * HOUR_MS;
@@ -76,14 +76,17 @@ export function findNextDeparture(
   return undefined;
 }
 
+function isSameDirection(first: Pattern, second: Pattern): boolean {
+  return first.routeId === second.routeId && first.directionId === second.directionId;
+}
+
 /** Returns true when no trip of the route and direction is scheduled here for hours afterwards. */
-export function isLastTrip(
+function isLastScheduledTrip(
   { index }: Timetable,
   stopId: string,
   { run, stopIndex }: Departure,
 ): boolean {
   if (run.realtime?.kind === 'added') return false;
-  const { routeId, directionId } = run.pattern;
   const scheduledMs = getScheduledEstimate(run, stopIndex).departureMs;
   const range = { startMs: scheduledMs + 1, endMs: scheduledMs + LAST_TRIP_GAP_MS };
   const days = index.calendar.listDays(range.startMs, range.endMs);
@@ -91,10 +94,23 @@ export function isLastTrip(
     .get(stopId)
     ?.some(
       (point) =>
-        point.pattern.routeId === routeId &&
-        point.pattern.directionId === directionId &&
+        isSameDirection(point.pattern, run.pattern) &&
         days.some((day) =>
           point.pattern.trips.some((trip) => isScheduledIn(range, trip, day, point.stopIndex)),
         ),
     );
+}
+
+/** Returns those of a stop's ordered `departures` that are the last of their route and direction. */
+export function selectLastTrips(
+  timetable: Timetable,
+  stopId: string,
+  departures: Departure[],
+): Departure[] {
+  return departures.filter(
+    (departure) =>
+      departure ===
+        departures.findLast(({ run }) => isSameDirection(run.pattern, departure.run.pattern)) &&
+      isLastScheduledTrip(timetable, stopId, departure),
+  );
 }

@@ -1,11 +1,7 @@
 import { findMinimum } from '../collections';
-import type { StopUpdate } from '../realtime/realtime-data';
+import { getUpdateTimeMs, type StopUpdate } from '../realtime/realtime-data';
 import { getStationId, type ScheduleIndex } from '../schedule/schedule-index';
 import { getScheduledEstimate, type TripRun } from './trip-run';
-
-export function getUpdateTimeMs({ arrival, departure }: StopUpdate): number | null {
-  return departure?.timeMs ?? arrival?.timeMs ?? null;
-}
 
 /** Returns the stop indexes, from `minIndex` on, that `update` can refer to. */
 function listCandidateIndexes(

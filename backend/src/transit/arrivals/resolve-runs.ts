@@ -2,11 +2,16 @@ import { getLocalDate } from '@quadhop/domain/time/campus-time';
 import { SECOND_MS } from '@quadhop/domain/time/durations';
 
 import { findMinimum } from '../collections';
-import type { TripReference, TripUpdate } from '../realtime/realtime-data';
+import {
+  getFirstTimeMs,
+  getUpdateTimeMs,
+  type TripReference,
+  type TripUpdate,
+} from '../realtime/realtime-data';
 import type { Pattern, Trip } from '../schedule/schedule';
 import type { ScheduleIndex } from '../schedule/schedule-index';
+import { formatInstant } from '../wire-values';
 import { estimateStopTimes } from './estimate-stop-times';
-import { getUpdateTimeMs } from './match-stop-updates';
 import {
   getDistanceFromRunMs,
   getScheduledEstimate,
@@ -45,7 +50,10 @@ function attachRealtime(
 ): UpdatedRun {
   const { relationship, vehicleId, updatedAtMs } = update;
   const kind = relationship === 'scheduled' ? 'updated' : relationship;
-  return { ...run, realtime: { kind, estimates, vehicleId, updatedAtMs } };
+  return {
+    ...run,
+    realtime: { kind, estimates, vehicleId, updatedAt: formatInstant(updatedAtMs) },
+  };
 }
 
 function createAddedRun(index: ScheduleIndex, update: TripUpdate): UpdatedRun | null {
@@ -105,8 +113,7 @@ function createAddedRun(index: ScheduleIndex, update: TripUpdate): UpdatedRun | 
 export function resolveRun(index: ScheduleIndex, update: TripUpdate): UpdatedRun | null {
   if (update.relationship === 'added') return createAddedRun(index, update);
 
-  const firstTimeMs = update.stopUpdates.map(getUpdateTimeMs).find((timeMs) => timeMs !== null);
-  const run = findScheduledRun(index, update, firstTimeMs ?? update.updatedAtMs);
+  const run = findScheduledRun(index, update, getFirstTimeMs(update) ?? update.updatedAtMs);
   if (!run) return null;
   const isActive = run.day.serviceIds.has(run.trip.serviceId);
   if (update.relationship === 'scheduled') {

@@ -5,6 +5,7 @@ import type { Alert, RealtimeData, TripUpdate, VehicleReport } from '../realtime
 import type { Trip } from '../schedule/schedule';
 import { getStopAliases, isInRegion, type ScheduleIndex } from '../schedule/schedule-index';
 import type { ServiceDay } from '../schedule/service-calendar';
+import { formatInstant } from '../wire-values';
 import { findScheduledRun, resolveRun, type UpdatedRun } from './resolve-runs';
 import type { StopTimeEstimate, TripRun } from './trip-run';
 
@@ -22,6 +23,8 @@ export interface TrackedVehicle extends VehicleReport {
 export interface Timetable {
   index: ScheduleIndex;
   updatedAtMs: number;
+  /** `updatedAtMs` in ISO 8601. */
+  updatedAt: string;
   updatedRunsByTrip: Map<Trip, Map<ServiceDay, UpdatedRun>>;
   addedRuns: UpdatedRun[];
   /** The departures of updated and added runs, keyed by platform id and by station id. */
@@ -109,6 +112,7 @@ export function createTimetable(index: ScheduleIndex, data: RealtimeData): Timet
   return {
     ...lookup,
     updatedAtMs: data.updatedAtMs,
+    updatedAt: formatInstant(data.updatedAtMs),
     updatedDeparturesByStopId: indexDepartures(lookup),
     unmatchedRouteIds: new Set(data.unmatchedRouteIds),
     vehiclesById: indexById(vehicles),

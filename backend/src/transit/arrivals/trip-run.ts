@@ -18,7 +18,8 @@ export interface RunRealtime {
   /** One per pattern stop. */
   estimates: StopTimeEstimate[];
   vehicleId: string | null;
-  updatedAtMs: number;
+  /** ISO 8601, formatted once per refresh. */
+  updatedAt: string;
 }
 
 /** A trip on one service date, with what the real-time feed says about it. */

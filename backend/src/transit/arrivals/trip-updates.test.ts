@@ -83,6 +83,21 @@ it('lists a DUPLICATED trip beside its original', () => {
   expect(listRows(buildView({ updates }), 'B')).toEqual(['B 08:05 live', 'B 08:20 scheduled']);
 });
 
+it('merges the entities over which a feed splits one trip', () => {
+  const updates = [
+    {
+      trip: { tripId: 't1' },
+      stopTimeUpdate: [{ stopId: 'C', departure: { time: getWireTime('08:31') } }],
+    },
+    {
+      trip: { tripId: 't1' },
+      stopTimeUpdate: [{ stopId: 'B', departure: { time: getWireTime('08:22') } }],
+    },
+  ];
+
+  expect(listRows(buildView({ updates }), 'B', 'C')).toEqual(['B 08:22 live', 'C 08:31 live']);
+});
+
 it('ignores an unknown trip that is not marked as added', () => {
   const updates = [{ trip: { tripId: 'unknown' }, stopTimeUpdate: ADDED_STOPS }];
 

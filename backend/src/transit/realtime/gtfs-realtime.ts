@@ -2,15 +2,17 @@ import { httpUrlSchema } from '@quadhop/domain/schemas';
 import { SECOND_MS } from '@quadhop/domain/time/durations';
 import bindings, { type transit_realtime as Wire } from 'gtfs-realtime-bindings';
 
+import { appendToGroup, getItem } from '../collections';
 import { parseGtfsDate, parseGtfsTime } from '../schedule/gtfs-values';
-import type {
-  Alert,
-  RealtimeData,
-  StopEvent,
-  StopUpdate,
-  TripReference,
-  TripUpdate,
-  VehicleReport,
+import {
+  getFirstTimeMs,
+  type Alert,
+  type RealtimeData,
+  type StopEvent,
+  type StopUpdate,
+  type TripReference,
+  type TripUpdate,
+  type VehicleReport,
 } from './realtime-data';
 
 const {
@@ -110,6 +112,20 @@ function readTripUpdate(
   };
 }
 
+/** BART can spread one trip's stops over several entities, in either order. */
+function mergeSplitUpdates(updates: TripUpdate[]): TripUpdate[] {
+  const partsByKey = new Map<string, TripUpdate[]>();
+  for (const update of updates) {
+    const { tripId, startDate, startSeconds, relationship, updatedAtMs } = update;
+    const key = JSON.stringify([tripId, startDate, startSeconds, relationship, updatedAtMs]);
+    appendToGroup(partsByKey, key, update);
+  }
+  return [...partsByKey.values()].map((parts) => {
+    parts.sort((first, second) => (getFirstTimeMs(first) ?? 0) - (getFirstTimeMs(second) ?? 0));
+    return { ...getItem(parts, 0), stopUpdates: parts.flatMap((part) => part.stopUpdates) };
+  });
+}
+
 export function decodeTripUpdates(
   body: Uint8Array,
   fetchedAtMs: number,
@@ -118,7 +134,7 @@ export function decodeTripUpdates(
   const tripUpdates = entities.flatMap(({ id, tripUpdate }) =>
     tripUpdate ? readTripUpdate(tripUpdate, id, updatedAtMs) : [],
   );
-  return { updatedAtMs, tripUpdates };
+  return { updatedAtMs, tripUpdates: mergeSplitUpdates(tripUpdates) };
 }
 
 export function decodeVehiclePositions(body: Uint8Array, fetchedAtMs: number): VehicleReport[] {

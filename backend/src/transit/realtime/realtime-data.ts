@@ -59,3 +59,12 @@ export interface RealtimeData {
   vehicles: VehicleReport[] | null;
   alerts: Alert[];
 }
+
+export function getUpdateTimeMs({ arrival, departure }: StopUpdate): number | null {
+  return departure?.timeMs ?? arrival?.timeMs ?? null;
+}
+
+/** Returns the first absolute time among the stop updates, or null when they give only delays. */
+export function getFirstTimeMs({ stopUpdates }: TripUpdate): number | null {
+  return stopUpdates.map(getUpdateTimeMs).find((timeMs) => timeMs !== null) ?? null;
+}
