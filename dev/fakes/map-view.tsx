@@ -1,5 +1,3 @@
-import 'leaflet/dist/leaflet.css';
-
 import { getBoundingBox, type MapRegion } from '@quadhop/domain/map/region';
 import type { MapViewProps } from '@quadhop/frontend/services/map-view';
 import { BASE_MAP_COLORS } from '@quadhop/frontend/styles/map-palette';
@@ -8,6 +6,18 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 
 import { LeafletBaseMap } from './map/leaflet-base-map';
 import { LeafletMarker, LeafletPolyline, LeafletUserLocation } from './map/leaflet-features';
+
+/** Leaflet's own style sheet refers to image files, which Metro cannot bundle from CSS. */
+const LEAFLET_CSS = `
+  .leaflet-container { overflow: hidden; touch-action: none; user-select: none; outline: none; }
+  .leaflet-pane, .leaflet-pane > *, .leaflet-proxy { position: absolute; left: 0; top: 0; }
+  .leaflet-base-pane { z-index: 1; }
+  .leaflet-overlay-pane { z-index: 2; }
+  .leaflet-shadow-pane { z-index: 3; }
+  .leaflet-marker-pane { z-index: 4; cursor: pointer; }
+  .leaflet-zoom-animated { transform-origin: 0 0; }
+  .leaflet-zoom-anim .leaflet-zoom-animated { transition: transform 0.25s ease-out; }
+`;
 
 type Padding = NonNullable<MapViewProps['padding']>;
 
@@ -86,6 +96,7 @@ export function FakeMapView({
       aria-label={accessibilityLabel}
       style={{ position: 'absolute', inset: 0, zIndex: 0, background }}
     >
+      <style>{LEAFLET_CSS}</style>
       {map && (
         <>
           <LeafletBaseMap map={map} colorScheme={colorScheme} />

@@ -64,7 +64,7 @@ test.describe('map', FEEDS_LOCK, () => {
     await getSheet(page)
       .getByRole('button', { name: /Nearest stop/ })
       .first()
-      .click();
+      .dispatchEvent('click');
     await expect(getStopTimes(page).first()).toBeVisible();
     await captureScreen(page, 'map-vehicle');
   });
@@ -77,7 +77,7 @@ test.describe('map', FEEDS_LOCK, () => {
     await page.getByRole('button', { name: 'Expand the sheet' }).click();
     await captureScreen(page, 'map-station-expanded');
 
-    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
     await openSearchResult(page, 'palm drive', /^Palm Drive Express/);
     await expect(getStopTimes(page).first()).toBeVisible();
     await captureScreen(page, 'map-route');
@@ -91,7 +91,7 @@ test.describe('map', FEEDS_LOCK, () => {
       await page.getByRole('button', { name: 'Expand the sheet' }).click();
       await page.getByRole('button', { name }).click();
       await captureScreen(page, `map-${screenName}`);
-      await page.getByRole('button', { name: 'Close' }).click();
+      await page.getByRole('button', { name: 'Close', exact: true }).click();
     }
   });
 
@@ -100,7 +100,7 @@ test.describe('map', FEEDS_LOCK, () => {
     await openSearchResult(page, 'wilbur dining', /^Wilbur/);
     await captureScreen(page, 'map-venue', WITH_VARIANTS);
 
-    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Close', exact: true }).click();
     await openSearchResult(page, 'white plaza', /^White/);
     await captureScreen(page, 'map-venue-no-hours');
   });

@@ -6,8 +6,6 @@ import { getDevServerUrl } from '../../addresses';
 import { createSchematicCampus, type BaseMap, type FeatureKind } from './schematic-campus';
 
 const BASE_MAP_URL = `${getDevServerUrl(window.location.hostname)}/base-map.geojson`;
-/** Between Leaflet's tile pane (200) and its overlay pane (400), which holds the route lines. */
-const PANE_Z_INDEX = '300';
 
 /** The dev server has the captured base map only when `REAL_DATA_DIRECTORY` is set. */
 async function loadBaseMap(): Promise<BaseMap> {
@@ -35,7 +33,7 @@ export function LeafletBaseMap({
 
   useEffect(() => {
     if (!baseMap) return;
-    (map.getPane('base') ?? map.createPane('base')).style.zIndex = PANE_Z_INDEX;
+    if (!map.getPane('base')) map.createPane('base');
     const renderer = L.canvas({ pane: 'base', padding: 0.5 });
     const layer = L.geoJSON(baseMap, {
       interactive: false,

@@ -1,40 +1,68 @@
 import { decodePath } from '../transit/decode-path';
 import type { TransitRoute } from '../transit/network';
 import type { MapPolyline } from './map-features';
-import { getEnclosingRegion, isRegionOverlapping, type MapRegion } from './region';
+import {
+  getEnclosingRegion,
+  isRegionOverlapping,
+  TILE_SIZE_POINTS,
+  type MapRegion,
+} from './region';
+
+/** Multiples of `LANE_SHIFT_POINTS`, in the order that routes receive them. */
+const LANES = [0, 1, -1, 2, -2];
+/** Diagonal to the campus grid, so that lines separate on streets of both directions. */
+const LANE_SHIFT_POINTS = { east: 4.6, north: 2.8 };
 
 export interface RouteLine extends Omit<MapPolyline, 'emphasis'> {
-  routeId: string;
   region: MapRegion;
+  /** How far the line is drawn beside its street, so that it hides no other route's. */
+  lane: number;
 }
 
-export function getRouteLines(route: TransitRoute): RouteLine[] {
-  return route.variants.flatMap((variant, index) => {
-    const points = decodePath(variant.encodedPath);
-    const region = getEnclosingRegion(points);
-    if (!region) return [];
-    return { id: `${route.id}:${index}`, routeId: route.id, color: route.color, points, region };
+/** Routes that share a stop get different lanes, for as long as lanes are left. */
+export function getRouteLines(routes: TransitRoute[]): RouteLine[] {
+  const lanesByStopId = new Map<string, number[]>();
+  return routes.flatMap((route) => {
+    const stopIds = route.variants.flatMap((variant) => variant.stopIds);
+    const usedLanes = new Set(stopIds.flatMap((stopId) => lanesByStopId.get(stopId) ?? []));
+    const lane = LANES.find((candidate) => !usedLanes.has(candidate)) ?? 0;
+    for (const stopId of stopIds) {
+      lanesByStopId.set(stopId, [...(lanesByStopId.get(stopId) ?? []), lane]);
+    }
+    return route.variants.flatMap((variant, index) => {
+      const points = decodePath(variant.encodedPath);
+      const region = getEnclosingRegion(points);
+      return region
+        ? [{ id: `${route.id}:${index}`, color: route.color, points, region, lane }]
+        : [];
+    });
   });
 }
 
-function getEmphasis(routeId: string, selectedRouteId: string | null): MapPolyline['emphasis'] {
-  if (selectedRouteId === null) return 'normal';
-  return routeId === selectedRouteId ? 'highlighted' : 'dimmed';
+/** Moves `line` into its lane, whose distance on the screen is the same at every `zoom`. */
+export function shiftToLane(line: RouteLine, zoom: number): RouteLine {
+  if (line.lane === 0) return line;
+  const degreesPerPoint = 360 / (TILE_SIZE_POINTS * 2 ** zoom);
+  const latScale = Math.cos((line.region.lat * Math.PI) / 180);
+  const lngShift = line.lane * LANE_SHIFT_POINTS.east * degreesPerPoint;
+  const latShift = line.lane * LANE_SHIFT_POINTS.north * degreesPerPoint * latScale;
+  const points = line.points.map(({ lat, lng }) => ({ lat: lat + latShift, lng: lng + lngShift }));
+  return { ...line, points };
 }
 
-/** Returns the `lines` that reach into `region`, with those of the selected route last, on top. */
+/** Returns the lines that reach into `region`. `selectedLines` replace theirs, and come last. */
 export function selectPolylines(
   lines: RouteLine[],
+  selectedLines: RouteLine[],
   region: MapRegion,
-  selectedRouteId: string | null,
 ): MapPolyline[] {
-  const polylines = lines
-    .filter((line) => isRegionOverlapping(line.region, region))
-    .map(({ id, points, color, routeId }) => {
-      return { id, points, color, emphasis: getEmphasis(routeId, selectedRouteId) };
-    });
+  const toPolylines = (source: RouteLine[], emphasis: MapPolyline['emphasis']): MapPolyline[] =>
+    source
+      .filter((line) => isRegionOverlapping(line.region, region))
+      .map(({ id, points, color }) => ({ id, points, color, emphasis }));
+  const otherLines = lines.filter((line) => !selectedLines.some(({ id }) => id === line.id));
   return [
-    ...polylines.filter((line) => line.emphasis !== 'highlighted'),
-    ...polylines.filter((line) => line.emphasis === 'highlighted'),
+    ...toPolylines(otherLines, selectedLines.length > 0 ? 'dimmed' : 'normal'),
+    ...toPolylines(selectedLines, 'highlighted'),
   ];
 }

@@ -104,7 +104,7 @@ export function RowSkeletons({ label, count }: { label: string; count: number })
 
 const styles = StyleSheet.create({
   countdown: { alignItems: 'flex-end' },
-  minutes: { marginVertical: -2, fontVariant: ['tabular-nums'] },
+  minutes: { marginVertical: -2 },
   unit: { letterSpacing: 0 },
   skeletonRow: { height: 60, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   skeletonText: { flex: 1, gap: SPACING.sm },

@@ -6,8 +6,8 @@ import {
   limitMarkerItems,
 } from '@quadhop/domain/map/marker-selection';
 import { getRouteStops } from '@quadhop/domain/map/network-index';
-import { getZoomLevel, scaleRegion } from '@quadhop/domain/map/region';
-import { getRouteLines, selectPolylines } from '@quadhop/domain/map/route-lines';
+import { getZoomLevel, scaleRegion, type MapRegion } from '@quadhop/domain/map/region';
+import { getRouteLines, selectPolylines, shiftToLane } from '@quadhop/domain/map/route-lines';
 import { getSelectedItems } from '@quadhop/domain/map/selection-features';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
@@ -23,21 +23,37 @@ export interface MapFeatures {
   handleMarkerPress(markerId: string): void;
 }
 
+function usePolylines(
+  { network, layers, selectedRoute }: MapModel,
+  mountedRegion: MapRegion,
+  roundedZoom: number,
+): MapPolyline[] {
+  const lines = useMemo(
+    () => getRouteLines(network.routes.filter((route) => layers.includes(route.operatorId))),
+    [network, layers],
+  );
+  const shiftedLines = useMemo(
+    () => lines.map((line) => shiftToLane(line, roundedZoom)),
+    [lines, roundedZoom],
+  );
+  const selectedLines = useMemo(
+    () => getRouteLines(selectedRoute ? [selectedRoute] : []),
+    [selectedRoute],
+  );
+  return useMemo(
+    () => selectPolylines(shiftedLines, selectedLines, mountedRegion),
+    [shiftedLines, selectedLines, mountedRegion],
+  );
+}
+
 /** While a route is selected, the map shows only that route's stops and vehicles. */
 export function useMapFeatures(model: MapModel, mapWidth: number): MapFeatures {
   const { network, layers, layerStops, venues, region, selection, selectedRoute, now } = model;
   const { todayEvents } = model.eventsState;
   const mountedRegion = useMemo(() => scaleRegion(region, MOUNTED_REGION_FACTOR), [region]);
 
-  const lines = useMemo(() => {
-    const layerRoutes = network.routes.filter((route) => layers.includes(route.operatorId));
-    return layerRoutes.flatMap(getRouteLines);
-  }, [network, layers]);
-  const polylines = useMemo(() => {
-    const isOutsideLayers = selectedRoute && !layers.includes(selectedRoute.operatorId);
-    const allLines = isOutsideLayers ? [...lines, ...getRouteLines(selectedRoute)] : lines;
-    return selectPolylines(allLines, mountedRegion, selectedRoute?.id ?? null);
-  }, [lines, layers, selectedRoute, mountedRegion]);
+  const zoom = getZoomLevel(region, mapWidth);
+  const polylines = usePolylines(model, mountedRegion, Math.round(zoom));
 
   const markerIndex = useMemo(() => {
     if (selectedRoute) return createMarkerIndex(getRouteStops(network, selectedRoute), [], []);
@@ -47,7 +63,6 @@ export function useMapFeatures(model: MapModel, mapWidth: number): MapFeatures {
       layers.includes('events') ? todayEvents : [],
     );
   }, [network, selectedRoute, layers, layerStops, venues, todayEvents]);
-  const zoom = getZoomLevel(region, mapWidth);
   const staticItems = useMemo(
     () => getStaticItems(markerIndex, mountedRegion, zoom),
     [markerIndex, mountedRegion, zoom],
