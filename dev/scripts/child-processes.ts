@@ -8,6 +8,11 @@ const STOP_TIMEOUT_MS = 30_000;
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 
+interface ProcessOptions extends Pick<SpawnOptions, 'cwd' | 'stdio'> {
+  /** Added to the script's own environment. */
+  env?: Record<string, string>;
+}
+
 async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.pid === undefined || child.exitCode !== null || child.signalCode !== null) return;
   const killTimer = setTimeout(() => child.kill('SIGKILL'), STOP_TIMEOUT_MS);
@@ -16,11 +21,11 @@ async function stopProcess(child: ChildProcess): Promise<void> {
   clearTimeout(killTimer);
 }
 
-/** Starts a process that stops with the script. `options.env` adds to the script's environment. */
+/** Starts a process that stops with the script. */
 export function startProcess(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): ChildProcess {
   assertNotExiting();
   const child = spawn(command, args, {
@@ -37,7 +42,7 @@ export function startProcess(
 export async function runCommand(
   command: string,
   args: string[],
-  options: SpawnOptions = {},
+  options: ProcessOptions = {},
 ): Promise<void> {
   const [exitCode, signal] = await once(startProcess(command, args, options), 'exit');
   if (exitCode === 0) return;

@@ -22,8 +22,7 @@ export function assertEmulatorToolsInstalled(): void {
 }
 
 export function getChromiumPath(): string {
-  const { CHROMIUM_PATH } = process.env;
-  const commands = CHROMIUM_PATH ? [CHROMIUM_PATH] : CHROMIUM_COMMANDS;
+  const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
   const chromiumPath = commands.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (chromiumPath) return chromiumPath;
   throw new ScriptError('Chromium was not found: install it, or set CHROMIUM_PATH to its binary.');

@@ -1,7 +1,7 @@
 import { getAppUrl, getFunctionsUrl } from '@quadhop/dev/addresses';
 import { CAMPUS } from '@quadhop/domain/campus';
 import type { Coordinates } from '@quadhop/domain/geo/distance';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
 export async function grantLocation(
   page: Page,
@@ -29,22 +29,31 @@ export async function goOnline(page: Page): Promise<void> {
   // Chromium treats a page that `goOffline` served as public, and blocks its loopback requests.
   await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(false);
-  await page.unroute(`${getAppUrl()}/**`);
+}
+
+/** The route stays after its one use: removing it could strand another request that is paused. */
+async function interceptNextCall(
+  page: Page,
+  functionName: string,
+  handleCall: (route: Route) => Promise<void>,
+): Promise<void> {
+  let hasIntercepted = false;
+  await page.route(`${getFunctionsUrl()}/${functionName}`, (route) => {
+    if (hasIntercepted) return route.fallback();
+    hasIntercepted = true;
+    return handleCall(route);
+  });
 }
 
 /** Makes the next call of a function fail before it reaches the server. */
-export async function failNextCall(page: Page, functionName: string): Promise<void> {
-  await page.route(`${getFunctionsUrl()}/${functionName}`, (route) => route.abort(), { times: 1 });
+export function failNextCall(page: Page, functionName: string): Promise<void> {
+  return interceptNextCall(page, functionName, (route) => route.abort());
 }
 
 /** Lets the next call of a function run on the server, and then drops its response. */
-export async function loseNextResponse(page: Page, functionName: string): Promise<void> {
-  await page.route(
-    `${getFunctionsUrl()}/${functionName}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+export function loseNextResponse(page: Page, functionName: string): Promise<void> {
+  return interceptNextCall(page, functionName, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
 }
