@@ -52,5 +52,5 @@ test('a retry after a lost response keeps the address and reaches code entry', a
 
   await page.getByRole('button', { name: 'Send code' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Check your e-mail' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Check your inbox' })).toBeVisible();
 });

@@ -20,7 +20,7 @@ const COVERS: { title: string; vibe: Vibe; style: ViewStyle }[] = [
     },
   },
   {
-    title: 'Pickup\ngames',
+    title: 'Game\nday',
     vibe: 'sports',
     style: {
       alignItems: 'flex-end',

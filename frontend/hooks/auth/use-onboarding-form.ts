@@ -19,7 +19,7 @@ export interface OnboardingForm {
   signOut(): void;
 }
 
-export function useOnboardingForm(): OnboardingForm {
+export function useOnboardingForm(onInvalid: () => void): OnboardingForm {
   const { auth, functions } = useServices();
   const [nameText, setNameText] = useState('');
   const [role, setRole] = useState<Role | null>(null);
@@ -41,6 +41,7 @@ export function useOnboardingForm(): OnboardingForm {
     submit() {
       setHasSubmitted(true);
       if (displayName.success && role) void save.run({ displayName: displayName.data, role });
+      else onInvalid();
     },
     signOut: () => void auth.signOut(),
   };

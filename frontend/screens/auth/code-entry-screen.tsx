@@ -33,7 +33,7 @@ export function CodeEntryScreen({
     <ScrollScreen title="Sign in">
       <View style={styles.introduction}>
         <AppText variant="display" role="heading">
-          Check your e-mail
+          Check your inbox
         </AppText>
         <AppText color="textSecondary">
           We sent a six-digit code to <AppText>{email}</AppText>. It works for{' '}

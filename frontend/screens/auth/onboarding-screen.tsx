@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { LocationCard } from '../../components/auth/location-card';
 import { RolePicker } from '../../components/auth/role-picker';
@@ -16,10 +16,15 @@ import { SPACING } from '../../styles/tokens';
 export function OnboardingScreen(): ReactElement {
   const insets = useScreenInsets();
   const { email } = useMember();
-  const form = useOnboardingForm();
+  const scrollRef = useRef<ScrollView>(null);
+  const form = useOnboardingForm(function showFieldErrors() {
+    Keyboard.dismiss();
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  });
   return (
     <Screen>
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         style={{ marginTop: insets.top }}
         contentContainerStyle={styles.content}

@@ -28,7 +28,7 @@ it('requests a code for the normalized address', async () => {
 
 it('opens code entry once the code is sent', async () => {
   await submitAddress('maya@stanford.edu');
-  expect(screen.getByRole('heading', { name: 'Check your e-mail' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Check your inbox' })).toBeOnTheScreen();
 });
 
 it('refuses an incomplete address without a request', async () => {

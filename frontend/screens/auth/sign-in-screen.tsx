@@ -49,7 +49,7 @@ export function SignInScreen({
           <View style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.sm }]}>
             <View style={styles.introduction}>
               <AppText variant="largeTitle" role="heading">
-                What’s on, and how to get there.
+                What’s on,{'\n'}and how to get there.
               </AppText>
               <AppText color="textSecondary">
                 For students, staff and affiliates. We’ll e-mail you a six-digit code.
