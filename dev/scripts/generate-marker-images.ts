@@ -29,9 +29,9 @@ function drawGlyph(name: keyof typeof glyphCodes, size: number, color: string = 
     text-anchor="middle" fill="${color}">&#${glyphCodes[name]};</text>`;
 }
 
-function drawCount(size: string, color: string): string {
+function drawCount(size: string): string {
   return `<text x="22" y="26.5" font-family="Figtree" font-size="13" text-anchor="middle"
-    fill="${color}">${size === 'many' ? '6+' : size}</text>`;
+    fill="${outline}">${size === 'many' ? '6+' : size}</text>`;
 }
 
 function drawRing(radius: number, strokeWidth: number): string {
@@ -81,13 +81,15 @@ writeMarker(
 writeMarker('pin', drawPin(MARKER_COLORS.pin) + drawGlyph('ellipse', 13));
 for (const category of VENUE_CATEGORIES) {
   const { color, icon } = VENUE_STYLES[category];
-  writeMarker(`venue-${category}`, drawTile(color) + drawGlyph(icon, 15));
+  const tile = drawTile(color) + drawGlyph(icon, 15);
+  const backTile = `<g transform="translate(4 -4)" opacity="0.6">${drawTile(color)}</g>`;
+  writeMarker(`venue-${category}`, tile);
+  writeMarker(`venue-cluster-${category}`, backTile + tile);
 }
 for (const vibe of VIBES) {
   const glyph = drawGlyph(VIBE_ICONS[vibe].filled, 17);
   writeMarker(`event-${vibe}`, drawPin(VIBE_COLORS[vibe].base) + glyph);
 }
 for (const size of CLUSTER_SIZES) {
-  writeMarker(`venue-cluster-${size}`, drawTile(outline) + drawCount(size, MARKER_COLORS.cluster));
-  writeMarker(`event-cluster-${size}`, drawPin(MARKER_COLORS.cluster) + drawCount(size, outline));
+  writeMarker(`event-cluster-${size}`, drawPin(MARKER_COLORS.cluster) + drawCount(size));
 }

@@ -23,8 +23,13 @@ function getStopTimes(page: Page) {
   return getSheet(page).getByRole('button', { name: /[AP]M, .*(Live|Scheduled)$/ });
 }
 
-async function openTresidderStop(page: Page) {
+async function openLoadedMap(page: Page) {
   await openMap(page, NEAR_TRESIDDER);
+  await expect(page.getByTestId(/^marker-venue:/).first()).toBeAttached();
+}
+
+async function openTresidderStop(page: Page) {
+  await openLoadedMap(page);
   await getSheet(page)
     .getByRole('button', { name: /^Tresidder Union, Marguerite/ })
     .click();
@@ -34,7 +39,7 @@ test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
 test.describe('map', FEEDS_LOCK, () => {
   test('home and search', async ({ page }) => {
-    await openMap(page, NEAR_TRESIDDER);
+    await openLoadedMap(page);
     await expect(getDepartures(page).first()).toBeVisible();
     await captureScreen(page, 'map-home', WITH_VARIANTS);
 
@@ -47,6 +52,14 @@ test.describe('map', FEEDS_LOCK, () => {
     await page.getByRole('textbox').fill('zeppelin');
     await expect(page.getByText('No matches')).toBeVisible();
     await captureScreen(page, 'map-search-empty');
+  });
+
+  test('schematic base map', async ({ page }) => {
+    await page.route('**/base-map.geojson', (route) => route.abort());
+    await openMap(page);
+    await expect(getDepartures(page).first()).toBeVisible();
+    await expect(page.getByTestId(/^marker-venue:/).first()).toBeAttached();
+    await captureScreen(page, 'map-schematic');
   });
 
   test('stop, trip and vehicle', async ({ page }) => {
@@ -70,7 +83,7 @@ test.describe('map', FEEDS_LOCK, () => {
   });
 
   test('station with an alert, and a route', async ({ page }) => {
-    await openMap(page, NEAR_TRESIDDER);
+    await openLoadedMap(page);
     await openSearchResult(page, 'palo alto caltrain', /^Palo Alto/);
     await expect(getSheet(page).getByText(/Updated/)).toBeVisible();
     await captureScreen(page, 'map-station');
@@ -84,7 +97,7 @@ test.describe('map', FEEDS_LOCK, () => {
   });
 
   test('lists', async ({ page }) => {
-    await openMap(page, NEAR_TRESIDDER);
+    await openLoadedMap(page);
     await expect(getDepartures(page).first()).toBeVisible();
     const lists = { routes: 'All routes', venues: 'All venues', events: 'Today’s events' };
     for (const [screenName, name] of Object.entries(lists)) {
@@ -96,7 +109,7 @@ test.describe('map', FEEDS_LOCK, () => {
   });
 
   test('venues', async ({ page }) => {
-    await openMap(page, NEAR_TRESIDDER);
+    await openLoadedMap(page);
     await openSearchResult(page, 'wilbur dining', /^Wilbur/);
     await captureScreen(page, 'map-venue', WITH_VARIANTS);
 

@@ -37,6 +37,17 @@ test('a venue with hours shows its open state and their source', async ({ page }
   await expect(page.getByRole('link', { name: 'View source for these hours' })).toBeAttached();
 });
 
+test('the sheet can be dragged open', async ({ page }) => {
+  await openMap(page);
+  await page.getByRole('button', { name: 'Expand the sheet' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(195, 60, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', { name: 'All routes' })).toBeInViewport();
+});
+
 test('toggles and saved stops survive a restart', async ({ page }) => {
   await openMap(page);
   await page.getByRole('checkbox', { name: 'Caltrain' }).click();

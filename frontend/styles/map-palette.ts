@@ -29,7 +29,7 @@ export const MARKER_COLORS = {
   pin: '#B5402F',
   highlight: '#F08A7A',
   userLocation: '#2B7BF3',
-  stale: '#75868A',
+  stale: '#647376',
 } as const;
 
 export const VENUE_STYLES = {

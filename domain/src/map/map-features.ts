@@ -13,8 +13,9 @@ export type MarkerIcon =
   | 'highlight'
   | 'pin'
   | `venue-${VenueCategory}`
+  | `venue-cluster-${VenueCategory}`
   | `event-${Vibe}`
-  | `${'venue' | 'event'}-cluster-${ClusterSize}`;
+  | `event-cluster-${ClusterSize}`;
 
 // Every marker field is a primitive, so that a shallow comparison detects an unchanged marker.
 interface MarkerBase extends Coordinates {

@@ -2,7 +2,7 @@ import type { Coordinates } from '../geo/distance';
 import { isStale } from '../transit/freshness';
 import type { TransitStop } from '../transit/network';
 import { OPERATORS } from '../transit/operators';
-import type { Venue } from '../venues/venue';
+import { VENUE_CATEGORIES, type Venue } from '../venues/venue';
 import type { Cluster } from './clusters';
 import type { OperatorVehicle } from './live-transit';
 import type { LocatedEvent } from './map-data';
@@ -45,8 +45,15 @@ export function createStopItem(stop: TransitStop, isSelected = false): MarkerIte
   );
 }
 
+function getCategoryRank(venue: Venue): number {
+  return VENUE_CATEGORIES.indexOf(venue.category);
+}
+
+/** A cluster takes the position and icon of the venue whose category is listed first. */
 export function createVenueItem(venues: Cluster<Venue>): MarkerItem {
-  const [venue] = venues;
+  const venue = venues.reduce((best, other) =>
+    getCategoryRank(other) < getCategoryRank(best) ? other : best,
+  );
   const id = `venue:${venue.id}`;
   if (venues.length === 1) {
     const selection = { kind: 'venue', venueId: venue.id } as const;
@@ -54,7 +61,7 @@ export function createVenueItem(venues: Cluster<Venue>): MarkerItem {
   }
   const selection = { kind: 'venues', venueIds: venues.map((item) => item.id) } as const;
   const label = `${venues.length} venues near ${venue.name}`;
-  return createImageItem(id, venue, `venue-cluster-${getClusterSize(venues)}`, label, selection);
+  return createImageItem(id, venue, `venue-cluster-${venue.category}`, label, selection);
 }
 
 export function createEventItem(events: Cluster<LocatedEvent>): MarkerItem {

@@ -30,7 +30,7 @@ function buildVehicleItem(overrides: Partial<Vehicle>) {
 describe('getStaticItems', () => {
   const index = createMarkerIndex(
     [buildStop(), buildStop({ id: 'caltrain:a', operatorId: 'caltrain', ...getPointNorth(200) })],
-    [buildVenue(getPointNorth(300))],
+    [buildVenue(getPointNorth(400))],
     [{ ...buildEvent(), ...getPointNorth(0) }],
   );
 
@@ -54,7 +54,10 @@ describe('getStaticItems', () => {
     const items = getStaticItems(createMarkerIndex([], adjacentVenues, []), CAMPUS_REGION, 15);
 
     expect(items).toMatchObject([
-      { marker: { icon: 'venue-cluster-2' }, selection: { venueIds: ['venue-0', 'venue-60'] } },
+      {
+        marker: { icon: 'venue-cluster-library' },
+        selection: { venueIds: ['venue-0', 'venue-60'] },
+      },
     ]);
   });
 
@@ -62,6 +65,16 @@ describe('getStaticItems', () => {
     const items = getStaticItems(createMarkerIndex([], adjacentVenues, []), CAMPUS_REGION, 18);
 
     expect(items).toHaveLength(2);
+  });
+
+  it.each([
+    [15, 1],
+    [16, 2],
+  ])('at zoom %i shows %i of a venue and the event at it', (zoom, expectedCount) => {
+    const point = getPointNorth(0);
+    const sharedIndex = createMarkerIndex([], [buildVenue(point)], [{ ...buildEvent(), ...point }]);
+
+    expect(getStaticItems(sharedIndex, CAMPUS_REGION, zoom)).toHaveLength(expectedCount);
   });
 
   it('keeps events at the same coordinates together at any zoom', () => {

@@ -1,3 +1,4 @@
+import { getDistanceMeters } from '../geo/distance';
 import type { TransitStop } from '../transit/network';
 import { OPERATORS } from '../transit/operators';
 import type { Venue } from '../venues/venue';
@@ -5,14 +6,15 @@ import { createClusterIndex, type ClusterIndex } from './clusters';
 import type { LocatedEvent } from './map-data';
 import { createEventItem, createStopItem, createVenueItem, type MarkerItem } from './marker-items';
 import { getNearest } from './nearby';
-import { isInRegion, type MapRegion } from './region';
+import { getMetersPerPoint, isInRegion, type MapRegion } from './region';
 
 export const MAX_MARKER_COUNT = 150;
 /** Vehicles are views, not images, and cost more to draw. */
 export const MAX_VEHICLE_COUNT = 50;
 
-export const MIN_ZOOM_LEVELS = { stations: 9, events: 12, stops: 13.5, venues: 14.5 } as const;
-const CLUSTER_RADIUS_POINTS = { stops: 26, events: 36, venues: 48 } as const;
+const MIN_ZOOM_LEVELS = { stations: 9, events: 12, stops: 13.5, venues: 14.5, allVenues: 16 };
+const CLUSTER_RADIUS_POINTS = { stops: 26, events: 36, venues: 44 };
+const MIN_VENUE_CLEARANCE_POINTS = 42;
 
 export interface MarkerIndex {
   stations: ClusterIndex<TransitStop>;
@@ -39,10 +41,20 @@ export function createMarkerIndex(
   };
 }
 
+/** Omits each of `items` that would cover one of `obstacles` or an earlier item. */
+function omitColliding(items: MarkerItem[], obstacles: MarkerItem[], zoom: number): MarkerItem[] {
+  const drawnItems = [...obstacles];
+  return items.filter((item) => {
+    const minMeters = MIN_VENUE_CLEARANCE_POINTS * getMetersPerPoint(item.lat, zoom);
+    if (drawnItems.some((other) => getDistanceMeters(item, other) < minMeters)) return false;
+    drawnItems.push(item);
+    return true;
+  });
+}
+
 /**
- * Returns the markers that do not move, nearest to the centre of `region` first. Overlapping
- * venues and events show their count. Overlapping stops show one of them, as a count would hide
- * the route line.
+ * Returns the markers that do not move, nearest to the centre of `region` first. Overlapping stops
+ * show one of them. Until street level, a venue gives way to the stops and events beside it.
  */
 export function getStaticItems(index: MarkerIndex, region: MapRegion, zoom: number): MarkerItem[] {
   const query = <T>(clusters: ClusterIndex<T>, minZoom: number): ReturnType<ClusterIndex<T>> =>
@@ -50,10 +62,12 @@ export function getStaticItems(index: MarkerIndex, region: MapRegion, zoom: numb
   const items = [
     ...query(index.stations, MIN_ZOOM_LEVELS.stations).map(([stop]) => createStopItem(stop)),
     ...query(index.stops, MIN_ZOOM_LEVELS.stops).map(([stop]) => createStopItem(stop)),
-    ...query(index.venues, MIN_ZOOM_LEVELS.venues).map(createVenueItem),
     ...query(index.events, MIN_ZOOM_LEVELS.events).map(createEventItem),
   ];
-  return getNearest(items, region);
+  const venueItems = query(index.venues, MIN_ZOOM_LEVELS.venues).map(createVenueItem);
+  const shownVenueItems =
+    zoom >= MIN_ZOOM_LEVELS.allVenues ? venueItems : omitColliding(venueItems, items, zoom);
+  return getNearest([...items, ...shownVenueItems], region);
 }
 
 export interface MarkerCandidates {

@@ -2,6 +2,7 @@ import { CAMPUS } from '../campus';
 import type { Coordinates } from '../geo/distance';
 
 export const TILE_SIZE_POINTS = 256;
+const EQUATOR_METERS = 40_075_017;
 const STREET_SPAN_DEGREES = 0.0055;
 const MIN_FIT_SPAN_DEGREES = 0.0025;
 const FIT_MARGIN_FACTOR = 1.4;
@@ -60,4 +61,8 @@ export function isRegionOverlapping(first: MapRegion, second: MapRegion): boolea
 /** Returns the Web Mercator zoom level at which `region` fills a view `widthPoints` wide. */
 export function getZoomLevel(region: MapRegion, widthPoints: number): number {
   return Math.log2((360 * widthPoints) / (TILE_SIZE_POINTS * region.lngDelta));
+}
+
+export function getMetersPerPoint(lat: number, zoom: number): number {
+  return (EQUATOR_METERS * Math.cos((lat * Math.PI) / 180)) / (TILE_SIZE_POINTS * 2 ** zoom);
 }

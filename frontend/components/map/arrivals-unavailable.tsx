@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../hooks/use-device';
-import { SPACING } from '../../styles/tokens';
 import { EmptyState } from '../ui/empty-state';
+import { PanelState } from './panel-layout';
 
 export const ARRIVALS_UNAVAILABLE_TITLE = 'Arrivals unavailable';
 
 export function ArrivalsUnavailable({ onRetry }: { onRetry(): void }): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <View style={styles.container}>
+    <PanelState>
       <EmptyState
         icon="time-outline"
         title={ARRIVALS_UNAVAILABLE_TITLE}
@@ -21,9 +20,6 @@ export function ArrivalsUnavailable({ onRetry }: { onRetry(): void }): ReactElem
         }
         action={isOnline ? { label: 'Try again', onPress: onRetry } : undefined}
       />
-    </View>
+    </PanelState>
   );
 }
-
-// Without its top padding, the state's button fits above the tab bar in a half-open sheet.
-const styles = StyleSheet.create({ container: { marginTop: -SPACING.xl } });

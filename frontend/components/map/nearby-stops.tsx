@@ -9,7 +9,7 @@ import { SPACING } from '../../styles/tokens';
 import { ErrorState } from '../ui/empty-state';
 import { ListRow } from '../ui/list-row';
 import { RowSkeletons } from './departure-row';
-import { PanelNote, SectionLabel } from './panel-layout';
+import { PanelNote, PanelState, SectionLabel } from './panel-layout';
 import { StopSummary } from './stop-summary';
 
 function StopSection({ title, stops }: { title: string; stops: TransitStop[] }): ReactElement {
@@ -45,11 +45,13 @@ export function NearbyStops(): ReactElement {
   if (networkState.isLoading) return <RowSkeletons label="Loading stops" count={4} />;
   if (networkState.error) {
     return (
-      <ErrorState
-        title="Stops didn’t load"
-        error={networkState.error}
-        onRetry={networkState.retry}
-      />
+      <PanelState>
+        <ErrorState
+          title="Stops didn’t load"
+          error={networkState.error}
+          onRetry={networkState.retry}
+        />
+      </PanelState>
     );
   }
 

@@ -13,6 +13,12 @@ import { Divider } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
 import { useScreenInsets } from '../ui/screen-insets';
 
+const SUBTITLE_PROPS = {
+  variant: 'footnote',
+  color: 'textSecondary',
+  maxFontSizeMultiplier: 1.5,
+} as const;
+
 export function PanelScrollView({ children }: { children: ReactNode }): ReactElement {
   const insets = useScreenInsets();
   return (
@@ -27,8 +33,13 @@ export function PanelScrollView({ children }: { children: ReactNode }): ReactEle
 }
 
 /** A component of its own, so that only this text re-renders every second. */
-function DataAge({ updatedAt }: { updatedAt: Date }): string {
-  return ` · ${formatDataAge(updatedAt, useServerNow(SECOND_MS))}`;
+function DataAge({ updatedAt }: { updatedAt: Date }): ReactElement {
+  const now = useServerNow(SECOND_MS);
+  return (
+    <AppText {...SUBTITLE_PROPS} style={styles.dataAge}>
+      {formatDataAge(updatedAt, now)}
+    </AppText>
+  );
 }
 
 interface PanelProps {
@@ -61,12 +72,14 @@ export function Panel({
           <AppText variant="title" role="heading" numberOfLines={3} maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={1.5}>
-              {subtitle}
-              {updatedAt && <DataAge updatedAt={updatedAt} />}
-            </AppText>
-          ) : null}
+          <View style={styles.subtitles}>
+            {subtitle ? (
+              <AppText {...SUBTITLE_PROPS} style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            ) : null}
+            {updatedAt && <DataAge updatedAt={updatedAt} />}
+          </View>
         </View>
         <View style={styles.buttons}>
           {action}
@@ -113,6 +126,11 @@ export function SectionLabel({ title }: { title: string }): ReactElement {
   );
 }
 
+/** Removes the top padding of an empty or error state, so that it fits in a half-open sheet. */
+export function PanelState({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.state}>{children}</View>;
+}
+
 export function PanelNote({ children }: { children: string }): ReactElement {
   return (
     <AppText variant="footnote" color="textSecondary" style={styles.note}>
@@ -129,7 +147,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.md,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, marginRight: -SPACING.sm },
+  subtitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  subtitle: { flexShrink: 1 },
+  // Wide enough for two digits, so that the header does not reflow as the seconds pass.
+  dataAge: { minWidth: 106 },
+  state: { marginTop: -SPACING.xl },
   buttons: { flexDirection: 'row', gap: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.gutter },
   sectionLabel: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },

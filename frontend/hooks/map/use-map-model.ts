@@ -106,7 +106,8 @@ export function useCreateMapModel(params: MapTabParams | undefined, region: MapR
     selectedRoute,
     selectedStop,
     network,
-    vehicles: getVehicles(transit.live, now),
+    // A vehicle has no badge until the routes have loaded.
+    vehicles: network.routes.length > 0 ? getVehicles(transit.live, now) : [],
     venues: venuesState.data ?? NO_VENUES,
     events: eventsState.events,
     transit,

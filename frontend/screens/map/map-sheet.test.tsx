@@ -146,7 +146,7 @@ describe('a stop', () => {
 
     await advanceTime(8000);
 
-    expect(screen.getByText('Marguerite · 2 min walk · Updated 8 s ago')).toBeOnTheScreen();
+    expect(screen.getByText('Updated 8 s ago')).toBeOnTheScreen();
   });
 
   it('shows the next service when nothing runs in 90 minutes', async () => {

@@ -29,11 +29,11 @@ export function getMarkerLayout(marker: MapMarker): MarkerLayout {
   return marker.kind === 'image' ? getIconLayout(marker.icon) : CENTERED_LAYOUT;
 }
 
-/** From the bottom: the highlight, stops, venues, the selected stop, pins, vehicles. */
+/** From the bottom: the highlight, stops, venues, stations and the selected stop, pins, vehicles. */
 export function getMarkerZIndex(marker: MapMarker): number {
   if (marker.kind === 'vehicle') return 5;
   if (isPinIcon(marker.icon)) return 4;
-  if (marker.icon === 'stop-selected') return 3;
+  if (marker.icon === 'station' || marker.icon === 'stop-selected') return 3;
   if (marker.icon.startsWith('venue-')) return 2;
   return marker.icon === 'highlight' ? 0 : 1;
 }

@@ -29,7 +29,12 @@ export function VehicleIcon({
     <View style={styles.frame}>
       {bearing !== null && (
         // The square corner is the top right one, which points north-east before rotation.
-        <View style={[styles.pointer, { transform: [{ rotate: `${bearing - 45}deg` }] }]} />
+        <View
+          style={[
+            styles.pointer,
+            { backgroundColor, transform: [{ rotate: `${bearing - 45}deg` }] },
+          ]}
+        />
       )}
       <View style={[styles.disc, { backgroundColor }]}>
         <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]}>
@@ -53,7 +58,6 @@ const styles = StyleSheet.create({
     ...circle,
     position: 'absolute',
     borderTopRightRadius: 0,
-    backgroundColor: MARKER_COLORS.ink,
     borderWidth: 1.5,
     borderColor: MARKER_COLORS.outline,
   },

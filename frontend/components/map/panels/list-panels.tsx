@@ -66,7 +66,7 @@ export function VenuesPanel({ venueIds }: { venueIds: string[] | null }): ReactE
 }
 
 export function EventsPanel({ eventIds }: { eventIds: string[] | null }): ReactElement {
-  const { events, eventsState, layerStops } = useMapModel();
+  const { events, eventsState, venues, layerStops } = useMapModel();
   const listedEvents = eventIds ? filterByIds(events, eventIds) : eventsState.todayEvents;
   const [firstEvent] = listedEvents;
   const listTitle = eventIds ? 'Events here' : 'Today’s events';
@@ -78,6 +78,7 @@ export function EventsPanel({ eventIds }: { eventIds: string[] | null }): ReactE
   }
   const isOneVenue =
     eventIds && listedEvents.every((event) => event.venueText === firstEvent.venueText);
+  const venue = isOneVenue && venues.find(({ id }) => id === firstEvent.venueId);
   const nearestStops = isOneVenue ? getNearest(layerStops, firstEvent, EVENT_STOP_LIMITS) : [];
 
   return (
@@ -90,6 +91,7 @@ export function EventsPanel({ eventIds }: { eventIds: string[] | null }): ReactE
           <MapEventRow key={event.id} event={event} />
         ))}
       </RowSection>
+      <RowSection title="Venue">{venue && <VenueRow venue={venue} />}</RowSection>
       <RowSection title="Nearest stops">
         {nearestStops.map((stop) => (
           <StopRow key={stop.id} stop={stop} />

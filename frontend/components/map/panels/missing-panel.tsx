@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ErrorState } from '../../ui/empty-state';
 import { RowSkeletons } from '../departure-row';
-import { Panel, PanelNote } from '../panel-layout';
+import { Panel, PanelNote, PanelState } from '../panel-layout';
 
 interface MissingPanelProps {
   title: string;
@@ -16,7 +16,11 @@ export function MissingPanel({ title, message, source }: MissingPanelProps): Rea
   function renderContent(): ReactElement {
     if (source.isLoading) return <RowSkeletons label={`Loading ${title}`} count={3} />;
     if (!source.error) return <PanelNote>{message}</PanelNote>;
-    return <ErrorState title="That didn’t load" error={source.error} onRetry={source.retry} />;
+    return (
+      <PanelState>
+        <ErrorState title="That didn’t load" error={source.error} onRetry={source.retry} />
+      </PanelState>
+    );
   }
   return <Panel title={title}>{renderContent()}</Panel>;
 }
