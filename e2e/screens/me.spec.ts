@@ -6,7 +6,7 @@ import type { Page } from '@playwright/test';
 import { getTestLogin, openApp, openTab } from '../support/app';
 import { createMember, seedDocument } from '../support/backend';
 import { captureScreen } from '../support/capture-screen';
-import { failNextCall, goOffline } from '../support/device';
+import { failNextCall, goOffline, grantLocation } from '../support/device';
 import { setFakePermission } from '../support/passes';
 import { test } from '../support/temporary-events';
 import { expect } from '../support/test';
@@ -56,13 +56,14 @@ test('Me, with passes and events', async ({ page, createTemporaryEvent }) => {
     hostId: member.id,
     vibe: 'talk',
     rsvpCount: 23,
-    startAt: getStart(10),
+    startAt: getStart(0),
   } as const;
   await createTemporaryEvent({
     ...hostedEvent,
     title: 'Lightning Talks Night',
     venueText: 'Huang Center',
   });
+  await grantLocation(page, { lat: 37.4241, lng: -122.1661 });
   await openApp(page, member);
   await openTab(page, 'Me');
   await expect(page.getByText('Midnight Pancakes')).toBeVisible();

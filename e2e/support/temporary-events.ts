@@ -11,7 +11,6 @@ interface Fixtures {
 
 /** For screenshots, whose events would otherwise pile up in the lists that other tests capture. */
 export const test = baseTest.extend<Fixtures>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern.
   async createTemporaryEvent({}, use) {
     const eventIds: string[] = [];
     await use(async (overrides) => {

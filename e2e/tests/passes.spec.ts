@@ -100,6 +100,26 @@ test('a scan whose response is lost is Valid on retry', async ({ page }) => {
   await expect(getScanResult(page).getByText('Valid', { exact: true })).toBeVisible();
 });
 
+test('the preview’s camera reads a pasted screenshot of a pass', async ({
+  page,
+  openSecondPhone,
+}) => {
+  const { host, eventPath } = await openEventAsGuest(page);
+  await rsvpAndReadCode(page);
+  const screenshotBytes = [...(await page.screenshot())];
+  const scanner = await openSecondPhone();
+  await openApp(scanner, host, eventPath);
+  await openScanner(scanner);
+
+  await scanner.getByLabel('Code in view').evaluate((field, bytes) => {
+    const clipboardData = new DataTransfer();
+    clipboardData.items.add(new File([new Uint8Array(bytes)], 'pass.png', { type: 'image/png' }));
+    field.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true }));
+  }, screenshotBytes);
+
+  await expect(getScanResult(scanner).getByText('Valid', { exact: true })).toBeVisible();
+});
+
 test('a pass for an event weeks away opens after a cold start offline', async ({ page }) => {
   const { event } = await openEventAsGuest(page, { startAt: getLaterStart() });
   const expectedCode = await rsvpAndReadCode(page);

@@ -5,7 +5,7 @@ import { buildPass } from '@quadhop/domain/testing/pass-builders';
 import { act, screen } from '@testing-library/react-native';
 
 import { useDeviceStore } from '../stores/device-store';
-import { pressButton } from '../testing/hosting-actions';
+import { pressButton } from '../testing/press-button';
 import { createGuestServices } from '../testing/pass-backend';
 import { renderApp } from '../testing/render-app';
 

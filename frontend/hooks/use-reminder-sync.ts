@@ -1,4 +1,4 @@
-import { getReminders } from '@quadhop/domain/passes/reminders';
+import { getReminders, type Reminder } from '@quadhop/domain/passes/reminders';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
@@ -14,7 +14,7 @@ function useScheduledReminders(isPermitted: boolean): void {
   const { isReminderEnabled } = useMember();
   const { data: entries, isComplete, error } = usePassEntries();
 
-  const getExpectedReminders = (): ReturnType<typeof getReminders> =>
+  const getExpectedReminders = (): Reminder[] =>
     isReminderEnabled ? getReminders(entries ?? [], new Date()) : [];
   // While events are still loading, a replacement would drop reminders that are correct.
   const isKnown = isComplete || !isReminderEnabled || (entries !== undefined && error !== null);

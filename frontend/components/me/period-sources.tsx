@@ -4,7 +4,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useHostedEvents } from '../../hooks/me/use-hosted-events';
 import { usePassEntries } from '../../hooks/passes/use-passes';
-import { EventCard } from '../events/event-card';
+import { HostedEventCard } from './hosted-event-card';
 import { PassCard } from './pass-card';
 import type { PeriodSource } from './period-source';
 
@@ -35,7 +35,7 @@ export function useHostedEventSource(): PeriodSource<{ event: CampusEvent }> {
   return {
     title: 'My events',
     items: useHostedEvents(),
-    renderItem: ({ event }, now) => <EventCard event={event} now={now} />,
+    renderItem: ({ event }, now) => <HostedEventCard event={event} now={now} />,
     errorTitle: 'Your events didn’t load',
     icon: 'calendar-outline',
     emptyText: {

@@ -25,8 +25,18 @@ export function ProfileCard(): ReactElement {
       >
         <Avatar name={name} size={60} />
         <View style={styles.text}>
-          <AppText variant="title">{name}</AppText>
-          <AppText variant="footnote" color="textSecondary">
+          <View style={styles.nameRow}>
+            <AppText variant="title" style={styles.text}>
+              {name}
+            </AppText>
+            <Icon name="create-outline" color="brand" />
+          </View>
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {email}
           </AppText>
           <View style={styles.tags}>
@@ -34,7 +44,6 @@ export function ProfileCard(): ReactElement {
             {isModerator && <Tag label="Moderator" icon="shield-checkmark-outline" />}
           </View>
         </View>
-        <Icon name="create-outline" color="brand" />
       </Touchable>
     </Card>
   );
@@ -44,5 +53,6 @@ const styles = StyleSheet.create({
   card: { padding: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
   text: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: 6 },
 });

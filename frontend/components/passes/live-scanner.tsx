@@ -9,7 +9,7 @@ import { useScanner } from '../../hooks/passes/use-scanner';
 import { useIsOnline } from '../../hooks/use-device';
 import { useNow } from '../../hooks/use-now';
 import { SCANNER_COLORS } from '../../styles/passes-palette';
-import { SPACING } from '../../styles/tokens';
+import { FIXED_COLORS, SPACING } from '../../styles/tokens';
 import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { useScreenInsets } from '../ui/screen-insets';
@@ -39,6 +39,7 @@ export function LiveScanner({ event, camera, onCameraError }: LiveScannerProps):
   const { scan, validScanCount, handleCode, retry } = useScanner(event.id);
   const checkedInCount = useCheckInCount(event.id, validScanCount);
   const result = scan === null || scan === 'checking' ? null : getScanPresentation(scan, now);
+  const checkedInFraction = event.rsvpCount ? (checkedInCount ?? 0) / event.rsvpCount : 0;
   useKeepAwake();
 
   function renderPanel(): ReactElement {
@@ -86,6 +87,9 @@ export function LiveScanner({ event, camera, onCameraError }: LiveScannerProps):
             />
           }
         />
+        <View style={styles.progressTrack}>
+          <View style={[styles.progressFill, { flex: checkedInFraction }]} />
+        </View>
       </View>
       <View style={[styles.panel, { bottom: insets.bottom }]}>{renderPanel()}</View>
     </View>
@@ -95,6 +99,12 @@ export function LiveScanner({ event, camera, onCameraError }: LiveScannerProps):
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: SCANNER_COLORS.ground },
   header: { backgroundColor: SCANNER_COLORS.panel },
+  progressTrack: {
+    height: 3,
+    flexDirection: 'row',
+    backgroundColor: FIXED_COLORS.translucentWhite,
+  },
+  progressFill: { backgroundColor: SCANNER_COLORS.success.frame },
   panel: { position: 'absolute', left: SPACING.gutter, right: SPACING.gutter },
   retry: { alignSelf: 'stretch', marginTop: SPACING.md },
 });

@@ -8,7 +8,6 @@ import { SPACING } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
 import { Button } from '../ui/button';
 import { FieldError } from '../ui/field-error';
-import { IconTile } from '../ui/icon';
 
 /** Stands in for the QR code of an active pass whose token is not on this phone. */
 export function MovePassPrompt({ event }: { event: CampusEvent }): ReactElement {
@@ -16,7 +15,6 @@ export function MovePassPrompt({ event }: { event: CampusEvent }): ReactElement 
   const isOnline = useIsOnline();
   return (
     <View style={styles.prompt}>
-      <IconTile name="phone-portrait-outline" size={64} />
       <AppText variant="title" role="heading" isCentered>
         Your code isn’t on this phone
       </AppText>
@@ -27,6 +25,7 @@ export function MovePassPrompt({ event }: { event: CampusEvent }): ReactElement 
       </AppText>
       <Button
         label="Use this phone"
+        icon="phone-portrait-outline"
         onPress={() => void createPass.run(event)}
         isPending={createPass.isPending}
         isDisabled={!isOnline}
@@ -45,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
-    paddingTop: SPACING.xl,
+    paddingTop: SPACING.sm,
   },
   button: { marginTop: SPACING.sm },
   error: { alignSelf: 'stretch' },

@@ -5,7 +5,7 @@ import { buildPass } from '@quadhop/domain/testing/pass-builders';
 import { addMilliseconds, MINUTE_MS } from '@quadhop/domain/time/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { createGuestServices } from '../../testing/pass-backend';
 import { renderApp } from '../../testing/render-app';
 
@@ -27,6 +27,11 @@ it.each([
 it('offers the pass to a guest of a full event', async () => {
   await renderDetail(buildEvent({ capacity: 5, rsvpCount: 5 }), [buildPass()]);
   expect(screen.getByRole('button', { name: 'View pass' })).toBeEnabled();
+});
+
+it('offers a new RSVP when an event is restored after its passes were revoked', async () => {
+  await renderDetail(buildEvent(), [buildPass({ status: 'revoked' })]);
+  expect(screen.getByRole('button', { name: 'RSVP' })).toBeEnabled();
 });
 
 it('offers the scanner to a co-host', async () => {

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@quadhop/domain/errors/app-error';
 import { isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
 import { formatAttendance, formatSpotsLeft } from '@quadhop/domain/events/event-text';
 import {
@@ -44,9 +45,14 @@ export function RsvpBar({ event }: { event: CampusEvent }): ReactElement {
   const isHost = isHostOrCoHost(event, useMember().id);
   const availability = getRsvpAvailability(event, useNow());
   const createPass = useCreatePass();
+  const { data: pass } = usePass(event.id);
+  // A source can restore a cancelled event, and its guests then RSVP again.
+  const isRenewable = pass?.status === 'revoked' && event.status === 'published';
   // The listener can deliver the pass before the response delivers its token.
-  const hasPass = Boolean(usePass(event.id).data) && !createPass.isPending;
+  const hasPass = Boolean(pass) && !isRenewable && !createPass.isPending;
   const isGuestWithoutPass = !isHost && !hasPass;
+  const canRetry = availability === 'open' && isOnline;
+  const isErrorRelevant = canRetry || getErrorCode(createPass.error) === 'eventFull';
   const detail = getAttendanceDetail(event, availability, hasPass);
   const params = { eventId: event.id };
 
@@ -88,7 +94,7 @@ export function RsvpBar({ event }: { event: CampusEvent }): ReactElement {
 
   return (
     <ScreenFooter>
-      {isGuestWithoutPass && <FieldError message={createPass.errorMessage} />}
+      {isGuestWithoutPass && isErrorRelevant && <FieldError message={createPass.errorMessage} />}
       <View style={styles.row}>
         {availability !== 'cancelled' && (
           <View style={styles.attendance}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/use-announcement';
 import { SCANNER_COLORS } from '../../styles/passes-palette';
@@ -9,7 +9,8 @@ import { Icon, type IconName } from '../ui/icon';
 import { SlideIn } from '../ui/slide-in';
 import type { ScanPresentation } from './scan-presentation';
 
-const ICON_DISC_SIZE = 56;
+/** On a shorter screen the full-size result would cover the viewfinder. */
+const COMPACT_SCREEN_HEIGHT = 700;
 const MAX_MESSAGE_SCALE = 1.5;
 
 /** The verdict, large enough to read at arm's length. `children` is an optional button. */
@@ -21,6 +22,7 @@ export function ScanResultPanel({
   children,
 }: ScanPresentation & { children?: ReactNode }): ReactElement {
   const { fill } = SCANNER_COLORS[tone];
+  const isCompact = useWindowDimensions().height < COMPACT_SCREEN_HEIGHT;
   useAnnouncement(`${title}. ${message}`);
   return (
     <SlideIn
@@ -28,10 +30,12 @@ export function ScanResultPanel({
       aria-label="Scan result"
       style={[styles.result, { backgroundColor: fill }]}
     >
-      <View style={styles.iconDisc}>
-        <Icon name={icon} size={36} fixedColor={fill} />
-      </View>
-      <AppText variant={tone === 'neutral' ? 'largeTitle' : 'hero'} isCentered style={styles.text}>
+      <Icon name={icon} size={isCompact ? 48 : 68} fixedColor={FIXED_COLORS.white} />
+      <AppText
+        variant={tone === 'neutral' || isCompact ? 'largeTitle' : 'hero'}
+        isCentered
+        style={styles.text}
+      >
         {title}
       </AppText>
       <AppText isCentered maxFontSizeMultiplier={MAX_MESSAGE_SCALE} style={styles.text}>
@@ -80,17 +84,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xl,
+    paddingTop: SPACING.lg,
+    paddingBottom: SPACING.xl,
     borderRadius: RADII.sheet,
-  },
-  iconDisc: {
-    width: ICON_DISC_SIZE,
-    height: ICON_DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: SPACING.xs,
-    borderRadius: RADII.pill,
-    backgroundColor: FIXED_COLORS.white,
   },
   hint: {
     flexDirection: 'row',

@@ -22,14 +22,14 @@ export function getScanPresentation(outcome: ScanOutcome, now: Date): ScanPresen
     case 'valid':
       return {
         tone: 'success',
-        icon: 'checkmark',
+        icon: 'checkmark-circle',
         title: 'Valid',
         message: 'Ready for the next guest',
       };
     case 'alreadyUsed':
       return {
         tone: 'warning',
-        icon: 'repeat',
+        icon: 'time',
         title: 'Already used',
         message: outcome.usedAt
           ? `First scanned ${formatUseTime(outcome.usedAt, now)}`
@@ -38,21 +38,21 @@ export function getScanPresentation(outcome: ScanOutcome, now: Date): ScanPresen
     case 'wrongEvent':
       return {
         tone: 'danger',
-        icon: 'swap-horizontal',
+        icon: 'alert-circle',
         title: 'Wrong event',
         message: 'This pass is for another event',
       };
     case 'revoked':
       return {
         tone: 'danger',
-        icon: 'close',
+        icon: 'close-circle',
         title: 'Revoked',
         message: 'This pass is no longer valid',
       };
     case 'notAPass':
       return {
         tone: 'neutral',
-        icon: 'help',
+        icon: 'help-circle',
         title: 'Not an event pass',
         message: 'Ask the guest to open their pass in Quadhop',
       };

@@ -13,6 +13,9 @@ import { Skeleton, SkeletonGroup } from '../ui/skeleton';
 const NOTCH_SIZE = 26;
 const COVER_WIDTH = 64;
 const COVER_HEIGHT = 76;
+// Both keep the QR code on screen without scrolling.
+const LONG_TITLE_LENGTH = 40;
+const MAX_HEADING_SCALE = 1.5;
 
 export function TicketHeading({ event, now }: { event: CampusEvent; now: Date }): ReactElement {
   const styles = useStyles();
@@ -20,13 +23,17 @@ export function TicketHeading({ event, now }: { event: CampusEvent; now: Date })
     <View style={styles.heading}>
       <EventCover event={event} iconSize={20} style={styles.cover} />
       <View style={styles.headingText}>
-        <AppText variant="title" role="heading">
+        <AppText
+          variant={event.title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
+          role="heading"
+          maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        >
           {event.title}
         </AppText>
-        <AppText variant="footnote" color="textSecondary">
+        <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_HEADING_SCALE}>
           {event.status === 'cancelled' ? 'Cancelled' : formatEventTime(event, now, true)}
         </AppText>
-        <AppText variant="footnote" color="textSecondary">
+        <AppText variant="footnote" color="textSecondary" maxFontSizeMultiplier={MAX_HEADING_SCALE}>
           {getVenueName(event)}
         </AppText>
       </View>

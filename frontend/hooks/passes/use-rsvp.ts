@@ -10,8 +10,8 @@ import {
   UNSYNCED_PASS,
 } from '../../stores/passes-stores';
 import { useAction, type Action } from '../use-action';
+import { useConfirmedAction } from '../use-confirmed-action';
 import { useMember } from '../use-member';
-import { useOverlays } from '../use-overlays';
 import { useServices } from '../use-services';
 import { useSession } from '../use-session';
 import { useNotificationPermission } from './use-notification-permission';
@@ -38,18 +38,44 @@ export function useCreatePass(): Action<[event: CampusEvent]> {
   });
 }
 
-export function useCancelRsvp(): Action<[eventId: string]> {
+const CANCEL_TEXT = {
+  title: 'Cancel your RSVP?',
+  message: 'Your pass stops working, and your spot can go to someone else.',
+  confirmLabel: 'Cancel RSVP',
+  successMessage: 'RSVP cancelled',
+};
+
+const REMOVE_TEXT = {
+  title: 'Remove this pass?',
+  message: 'It disappears from your passes.',
+  confirmLabel: 'Remove pass',
+  successMessage: 'Pass removed',
+};
+
+export interface RsvpCancellation {
+  label: string;
+  /** Asks first. Resolves to true once the pass is deleted. */
+  run(): Promise<boolean>;
+  isPending: boolean;
+}
+
+export function useCancelRsvp(eventId: string, isRevoked: boolean): RsvpCancellation {
   const { functions } = useServices();
   const session = useSession();
-  const { showErrorToast } = useOverlays();
+  const action = useConfirmedAction();
+  const { successMessage, ...confirmationText } = isRevoked ? REMOVE_TEXT : CANCEL_TEXT;
+  const confirmation = { ...confirmationText, cancelLabel: 'Keep my pass', isDestructive: true };
 
-  return useAction(
-    async (eventId: string) => {
-      await functions.call(cancelRsvpContract, { eventId });
-      session.getStore(UNSYNCED_PASS).setState({ pass: null });
-      // The token is worthless now, so a failure to remove it does not fail the cancellation.
-      await Promise.allSettled([session.storage.removeSecret(getTokenSecretName(eventId))]);
-    },
-    { onError: showErrorToast },
-  );
+  async function deletePass(): Promise<void> {
+    await functions.call(cancelRsvpContract, { eventId });
+    session.getStore(UNSYNCED_PASS).setState({ pass: null });
+    // The token no longer admits, so a failure to remove it does not fail the cancellation.
+    await Promise.allSettled([session.storage.removeSecret(getTokenSecretName(eventId))]);
+  }
+
+  return {
+    label: confirmation.confirmLabel,
+    run: () => action.run({ confirmation, perform: deletePass, successMessage }),
+    isPending: action.isPending,
+  };
 }

@@ -2,7 +2,7 @@ import { deleteAccountContract } from '@quadhop/domain/accounts/contracts';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { renderApp } from '../../testing/render-app';
 import { createTestServices } from '../../testing/test-services';
 
@@ -50,7 +50,7 @@ describe('Edit profile', () => {
     await renderScreen('EditProfile');
     fireEvent.changeText(screen.getByLabelText('Display name'), 'Noor');
     await pressButton('Back');
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
   });
 });
 

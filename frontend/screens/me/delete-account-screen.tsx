@@ -86,7 +86,7 @@ export function DeleteAccountScreen(): ReactElement {
       <AppText variant="largeTitle" role="heading">
         This can’t be undone
       </AppText>
-      <AppText color="textSecondary">{`Here’s what happens when you delete the account for ${email}.`}</AppText>
+      <AppText color="textSecondary">Here’s what happens when you delete your account.</AppText>
       <RowGroup>
         {CONSEQUENCES.map((consequence) => (
           <ListRow key={consequence.label} {...consequence} />

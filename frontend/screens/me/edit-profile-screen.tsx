@@ -1,6 +1,5 @@
 import { displayNameSchema, ROLE_LABELS } from '@quadhop/domain/accounts/user';
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/app-text';
@@ -13,6 +12,7 @@ import { ScrollScreen } from '../../components/ui/screen';
 import { TextField } from '../../components/ui/text-field';
 import { useAction } from '../../hooks/use-action';
 import { useIsOnline } from '../../hooks/use-device';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useMember, useUpdateMember } from '../../hooks/use-member';
 import { useOverlays } from '../../hooks/use-overlays';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -22,34 +22,19 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const member = useMember();
   const isOnline = useIsOnline();
   const save = useAction(useUpdateMember());
-  const { requestConfirmation, showToast } = useOverlays();
+  const { showToast } = useOverlays();
   const [initialName] = useState(member.displayName ?? '');
   const [name, setName] = useState(initialName);
   const [validationMessage, setValidationMessage] = useState<string>();
-  const [isSaved, setIsSaved] = useState(false);
-
-  usePreventRemove(name.trim() !== initialName && !isSaved, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard your changes?',
-      message: 'Your name stays as it was.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
-
-  // Leaving waits for the render in which `usePreventRemove` has let go.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const markSaved = useDiscardGuard(name.trim() !== initialName);
 
   async function handleSave(): Promise<void> {
     const result = displayNameSchema.safeParse(name);
     setValidationMessage(result.error?.issues[0]?.message);
     if (!result.success || !(await save.run({ displayName: result.data }))) return;
     showToast('Profile saved');
-    setIsSaved(true);
+    markSaved();
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

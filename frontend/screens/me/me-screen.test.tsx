@@ -4,7 +4,7 @@ import { buildEvent, buildUser } from '@quadhop/domain/testing/builders';
 import { buildPass } from '@quadhop/domain/testing/pass-builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { createGuestServices } from '../../testing/pass-backend';
 import { renderApp } from '../../testing/render-app';
 
@@ -33,6 +33,12 @@ it('lists hosted and co-hosted events', async () => {
   await renderMe();
   expect(screen.getByText('Lightning Talks')).toBeOnTheScreen();
   expect(screen.getByText('Robot Sumo')).toBeOnTheScreen();
+});
+
+it('opens the scanner of an event that is about to start', async () => {
+  await renderMe();
+  await pressButton('Scan passes for Robot Sumo');
+  expect(screen.getByRole('button', { name: 'Turn torch on' })).toBeOnTheScreen();
 });
 
 it.each([

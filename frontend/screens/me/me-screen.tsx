@@ -1,3 +1,4 @@
+import { formatCount } from '@quadhop/domain/format-count';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -8,6 +9,7 @@ import { UpcomingSection } from '../../components/me/upcoming-section';
 import { OfflineBanner } from '../../components/ui/banner';
 import { RowGroup } from '../../components/ui/card';
 import { SectionHeader, TabHeader } from '../../components/ui/headers';
+import { IconTile } from '../../components/ui/icon';
 import { IconButton } from '../../components/ui/icon-button';
 import { ListRow } from '../../components/ui/list-row';
 import { Screen } from '../../components/ui/screen';
@@ -34,6 +36,16 @@ export function MeScreen(): ReactElement {
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.tabBar }]}>
         <OfflineBanner source={passSource.items} />
         <ProfileCard />
+        {invitationCount > 0 && (
+          <RowGroup>
+            <ListRow
+              leading={<IconTile name="mail-unread-outline" />}
+              label="You’re invited to co-host"
+              description={`${formatCount(invitationCount, 'event')} waiting for your answer`}
+              onPress={() => navigate('Invitations')}
+            />
+          </RowGroup>
+        )}
         <UpcomingSection source={passSource} maxCount={3} onSeeAll={() => navigate('MyPasses')} />
         <UpcomingSection source={eventSource} maxCount={2} onSeeAll={() => navigate('MyEvents')} />
         <SectionHeader title="Community" />

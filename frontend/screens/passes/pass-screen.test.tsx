@@ -4,7 +4,7 @@ import { buildEvent, buildImportedEvent, TEST_NOW } from '@quadhop/domain/testin
 import { buildPass, TEST_PASS_TOKEN } from '@quadhop/domain/testing/pass-builders';
 import { act, screen } from '@testing-library/react-native';
 
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { createGuestServices } from '../../testing/pass-backend';
 import { advanceTime, renderApp } from '../../testing/render-app';
 

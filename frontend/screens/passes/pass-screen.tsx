@@ -20,7 +20,6 @@ import { useCancelRsvp } from '../../hooks/passes/use-rsvp';
 import { useAddToCalendar } from '../../hooks/use-add-to-calendar';
 import { useIsOnline } from '../../hooks/use-device';
 import { useNow } from '../../hooks/use-now';
-import { useOverlays } from '../../hooks/use-overlays';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FIXED_COLORS, SPACING } from '../../styles/tokens';
 
@@ -34,9 +33,7 @@ export function PassScreen({ route, navigation }: RootScreenProps<'Pass'>): Reac
   const isOnline = useIsOnline();
   const passSource = usePass(eventId);
   const eventSource = usePassEvent(eventId);
-  const cancelRsvp = useCancelRsvp();
   const addToCalendar = useAddToCalendar();
-  const { requestConfirmation, showToast } = useOverlays();
   useKeepAwake();
 
   const { data: pass } = passSource;
@@ -45,6 +42,7 @@ export function PassScreen({ route, navigation }: RootScreenProps<'Pass'>): Reac
   const isRevoked = isLoaded && getPassStatus(pass, event) === 'revoked';
   const isUpcoming = isLoaded && event !== null && !isRevoked && !hasEventEnded(event, now);
   const isCancellable = (isUpcoming || isRevoked) && pass.status !== 'used';
+  const cancelRsvp = useCancelRsvp(eventId, Boolean(isRevoked));
   const codeSize = Math.min(MAX_CODE_SIZE, width - 2 * (SPACING.gutter + SPACING.md), height / 2);
 
   function openEvent(): void {
@@ -52,24 +50,8 @@ export function PassScreen({ route, navigation }: RootScreenProps<'Pass'>): Reac
   }
 
   async function handleCancel(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      ...(isRevoked
-        ? {
-            title: 'Remove this pass?',
-            message: 'It disappears from your passes.',
-            confirmLabel: 'Remove pass',
-          }
-        : {
-            title: 'Cancel your RSVP?',
-            message: 'Your pass stops working, and your spot can go to someone else.',
-            confirmLabel: 'Cancel RSVP',
-          }),
-      cancelLabel: 'Keep my pass',
-      isDestructive: true,
-    });
-    if (!isConfirmed || !(await cancelRsvp.run(eventId))) return;
-    showToast(isRevoked ? 'Pass removed' : 'RSVP cancelled');
-    if (navigation.isFocused()) navigation.goBack();
+    const isDeleted = await cancelRsvp.run();
+    if (isDeleted && navigation.isFocused()) navigation.goBack();
   }
 
   function renderTicket(): ReactElement {
@@ -117,8 +99,13 @@ export function PassScreen({ route, navigation }: RootScreenProps<'Pass'>): Reac
       />
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
         {renderTicket()}
-        {isLoaded && <OfflineBanner source={passSource} />}
         {isLoaded && (
+          <OfflineBanner
+            source={passSource}
+            detail={isCancellable ? 'Reconnect to change your RSVP.' : undefined}
+          />
+        )}
+        {isLoaded && !isRevoked && (
           <View style={styles.note}>
             <Icon name="lock-closed" size={13} fixedColor={FIXED_COLORS.onTealSecondary} />
             <AppText variant="footnote" isCentered style={styles.noteText}>
@@ -138,7 +125,7 @@ export function PassScreen({ route, navigation }: RootScreenProps<'Pass'>): Reac
           )}
           {isCancellable && (
             <Button
-              label={isRevoked ? 'Remove pass' : 'Cancel RSVP'}
+              label={cancelRsvp.label}
               icon="close-circle-outline"
               variant="inversePlain"
               size="small"

@@ -8,7 +8,7 @@ import { act, screen } from '@testing-library/react-native';
 import { CHECK_IN_POLL_INTERVAL_MS } from '../../hooks/passes/use-check-in-count';
 import { useDeviceStore } from '../../stores/device-store';
 import { RESULT_DISPLAY_MS, SCAN_TIMEOUT_MS } from '../../stores/passes-scanner';
-import { pressButton } from '../../testing/hosting-actions';
+import { pressButton } from '../../testing/press-button';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import { createTestServices } from '../../testing/test-services';
 
