@@ -11,8 +11,7 @@ import {
   type Rejection,
   type SourceRecord,
 } from './feed';
-import { getEventContent } from './normalize/event-content';
-import { getComparableText } from './normalize/plain-text';
+import { createContentNormalizer, type ContentNormalizer } from './normalize/event-content';
 import { getSchedules } from './normalize/schedules';
 import type { VenueMatcher } from './normalize/venue-matcher';
 
@@ -32,7 +31,9 @@ export interface BuiltEvents {
   rejected: Rejection[];
 }
 
-interface BuiltRecord extends Pick<SourceRecord, 'key' | 'title'> {
+interface BuiltRecord {
+  key: string;
+  title: string;
   events: CampusEvent[];
 }
 
@@ -41,52 +42,61 @@ export function getEventIdPrefix(sourceId: string, key: string): string {
   return `${sourceId}-${getSha256(key).slice(0, KEY_HASH_LENGTH)}`;
 }
 
-function buildRecordEvents(record: SourceRecord, options: BuildOptions): CampusEvent[] {
-  const { source, window, findVenue, storedIds } = options;
+function buildRecordEvents(
+  record: SourceRecord,
+  normalizeContent: ContentNormalizer,
+  { source, window, storedIds }: BuildOptions,
+): CampusEvent[] {
   const idPrefix = getEventIdPrefix(source.id, record.key);
-  const occurrences = getSchedules(record, window)
-    .map(({ continuationDate, ...schedule }) => ({
-      id: [idPrefix, record.occurrenceKey, continuationDate].filter(Boolean).join('-'),
-      ...schedule,
-    }))
-    .filter((occurrence) => isOverlapping(occurrence, window) || storedIds?.has(occurrence.id));
-  if (occurrences.length === 0) return [];
-
-  const content = getEventContent(record, source, findVenue);
-  return occurrences.map((occurrence) => ({
-    ...occurrence,
-    ...content,
-    song: null,
-    hostId: null,
-    coHostIds: [],
-    clubId: null,
-    capacity: null,
-    rsvpCount: null,
-    sourceType: 'imported',
-    sourceId: source.id,
-    sourceName: source.name,
-    restoredStatus: null,
-    shareSlug: occurrence.id,
-    revision: 0,
-    createdAt: window.startAt,
-  }));
+  const events: CampusEvent[] = [];
+  for (const schedule of getSchedules(record, window)) {
+    const id = [idPrefix, record.occurrenceKey, schedule.continuationDate]
+      .filter(Boolean)
+      .join('-');
+    if (!isOverlapping(schedule, window) && !storedIds?.has(id)) continue;
+    events.push({
+      id,
+      startAt: schedule.startAt,
+      endAt: schedule.endAt,
+      isAllDay: schedule.isAllDay,
+      isEndTimeKnown: schedule.isEndTimeKnown,
+      song: null,
+      hostId: null,
+      coHostIds: [],
+      clubId: null,
+      capacity: null,
+      rsvpCount: null,
+      sourceType: 'imported',
+      sourceId: source.id,
+      sourceName: source.name,
+      restoredStatus: null,
+      shareSlug: id,
+      revision: 0,
+      createdAt: window.startAt,
+      ...normalizeContent(record.content),
+    });
+  }
+  return events;
 }
 
 /** Within one source, two records are one event only when title, start and venue all agree. */
 function getListingKey(event: CampusEvent): string {
-  return [event.startAt.getTime(), getComparableText(event.title), event.venueText].join('\n');
+  const title = event.title.toLowerCase().replace(/["'‘’“”.,:!–—-]/g, '');
+  return `${event.startAt.getTime()}\n${title}\n${event.venueText}`;
 }
 
 /** Turns each record of `feed` into events, in order of start time, or into a rejection. */
 export function buildEvents(feed: Feed, options: BuildOptions): BuiltEvents {
+  const normalizeContent = createContentNormalizer(options.source, options.findVenue);
   const rejected = [...feed.rejected];
   const publishedRecords: BuiltRecord[] = [];
   const cancelledRecords: BuiltRecord[] = [];
   let occurrenceCount = 0;
   for (const record of feed.records) {
-    const { key, title } = record;
+    const { key } = record;
+    const { title } = record.content;
     try {
-      const events = buildRecordEvents(record, options);
+      const events = buildRecordEvents(record, normalizeContent, options);
       occurrenceCount += events.length;
       if (events.length === 0) rejected.push({ key, title, reason: 'outsideWindow' });
       else if (events.some(isEventCancelled)) cancelledRecords.push({ key, title, events });

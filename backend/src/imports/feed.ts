@@ -8,17 +8,10 @@ export const IMPORT_DAY_COUNT = 30;
 export const MAX_OCCURRENCE_COUNT = 50_000;
 export const FEED_LIMITS: DownloadLimits = { timeoutMs: 60 * SECOND_MS, maxByteCount: 50_000_000 };
 
-/** One occurrence as its source states it, whatever the format. Text is raw and may hold HTML. */
-export interface SourceRecord {
-  /** The Localist instance id or the iCalendar UID. */
-  key: string;
-  /** Distinguishes the occurrences of one `key`. Null when it has only one. */
-  occurrenceKey: string | null;
+/** What a record says apart from its times. Text is raw and may hold HTML. */
+export interface RecordContent {
   title: string;
   description: string;
-  startAt: Date;
-  endAt: Date | null;
-  isAllDay: boolean;
   location: string;
   room: string;
   coordinates: Coordinates | null;
@@ -29,6 +22,18 @@ export interface SourceRecord {
   types: string[];
   isCancelled: boolean;
   isPrivate: boolean;
+}
+
+/** One occurrence as its source states it, whatever the format. */
+export interface SourceRecord {
+  /** The Localist instance id or the iCalendar UID. */
+  key: string;
+  /** Distinguishes the occurrences of one `key`. Null when it has only one. */
+  occurrenceKey: string | null;
+  startAt: Date;
+  endAt: Date | null;
+  isAllDay: boolean;
+  content: RecordContent;
 }
 
 export type RejectionReason =

@@ -1,14 +1,11 @@
 import type { CampusEvent } from '@quadhop/domain/events/event';
 import { passSchema } from '@quadhop/domain/passes/pass';
 
-import { stageNotification, type NotificationContent } from '../events/notification-queue';
+import { createRestorationContent } from '../events/notification-content';
+import { stageNotification } from '../events/notification-queue';
 import type { ServerContext } from '../platform/context';
 import { parseDocuments } from '../platform/documents';
 import { retryOnConflict } from '../platform/retry-on-conflict';
-
-function createRestorationContent(event: CampusEvent): NotificationContent {
-  return { subject: `Back on: ${event.title}`, text: event.sourceUrl };
-}
 
 /** Undoes the revocation of an event's passes, and tells the guests who were told of it. */
 export async function restorePasses(context: ServerContext, event: CampusEvent): Promise<void> {

@@ -26,6 +26,13 @@ export function getValue(component: EventComponent, name: string): string {
   return findProperty(component, name)?.value ?? '';
 }
 
+/** Returns the value of a TEXT property without its escapes. */
+export function getText(component: EventComponent, name: string): string {
+  return getValue(component, name).replace(/\\([\\,;nN])/g, (_escape, character: string) =>
+    character.toLowerCase() === 'n' ? '\n' : character,
+  );
+}
+
 export function getTzid(property: Property): string | undefined {
   const match = TZID_PARAMETER_PATTERN.exec(property.parameters);
   return match?.[1] ?? match?.[2];
@@ -34,8 +41,8 @@ export function getTzid(property: Property): string | undefined {
 /** Lines are unfolded before decoding, because a fold can fall inside a UTF-8 sequence. */
 function getUnfoldedText(bytes: Buffer): string {
   const unfoldedBytes = Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1');
-  // `node-ical` drops a property that holds a Unicode line separator, so each becomes an escape.
-  return new TextDecoder().decode(unfoldedBytes).replace(/[\u2028\u2029]/g, '\\n');
+  // A regular expression reads a Unicode line separator as the end of a line; iCalendar does not.
+  return unfoldedBytes.toString().replace(/[\u2028\u2029]/g, '\\n');
 }
 
 /** Returns the lines between each `BEGIN:<name>` and the next BEGIN or END of that name. */

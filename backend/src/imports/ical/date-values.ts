@@ -44,6 +44,9 @@ export function formatDateLine(name: string, { date, time, timeZone }: DateValue
 /** A DATE gives midnight on campus. */
 export function getValueInstant(value: DateValue): Date {
   if (value.time === null) return getInstant(value.date, 0);
+  if (value.time.endsWith('Z')) {
+    return new Date(value.date + value.time.replace(/(\d\d)(\d\d)/, '$1:$2:'));
+  }
   return new Date(parseEventLines([formatDateLine('DTSTART', value)]).start);
 }
 

@@ -1,5 +1,5 @@
-import { getInstant, getLocalDate, type TimeWindow } from '@quadhop/domain/time/campus-time';
-import { addMilliseconds, DAY_MS } from '@quadhop/domain/time/durations';
+import { getInstant, getLocalTime, type TimeWindow } from '@quadhop/domain/time/campus-time';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@quadhop/domain/time/durations';
 
 import type { SourceRecord } from '../feed';
 import type { EventComponent } from './components';
@@ -12,7 +12,9 @@ import {
 } from './occurrence-exceptions';
 import { getOccurrenceEnd, parseComponent, type ParsedComponent } from './parse-component';
 import { expandRule } from './recurrence-rule';
-import type { TimeZoneResolver } from './time-zones';
+import { isFixedOffset, type TimeZoneResolver } from './time-zones';
+
+const EPOCH_DATE = '1970-01-01';
 
 /** The components that share a UID, each in its newest revision. */
 export interface Series {
@@ -33,11 +35,12 @@ function createRecord(
   originalStartAt: Date | null,
 ): SourceRecord {
   return {
-    ...component.content,
     key: uid,
     occurrenceKey: originalStartAt && originalStartAt.toISOString().replace(/[-:]|\.000/g, ''),
     startAt,
     endAt: getOccurrenceEnd(component, startAt),
+    isAllDay: component.isAllDay,
+    content: component.content,
   };
 }
 
@@ -49,17 +52,28 @@ function getShiftMs({ component, replacedStarts }: Override): number {
   return component.startAt.getTime() - replacedStarts.startAt.getTime();
 }
 
-/** Applies the last RANGE=THISANDFUTURE override that precedes `occurrence`. */
+/** Returns the wall-clock minutes from the start of `EPOCH_DATE` to `instant`. */
+function getWallClockMinute(instant: Date, timeZone: string): number {
+  const { date, minuteOfDay } = getLocalTime(instant, timeZone);
+  return Date.parse(date) / MINUTE_MS + minuteOfDay;
+}
+
+/**
+ * Applies the last RANGE=THISANDFUTURE override that precedes `occurrence`. The shift is on the
+ * wall clock, so that it holds across a daylight-saving change.
+ */
 function applyRangeOverrides(occurrence: Occurrence, rangeOverrides: Override[]): Occurrence {
   const override = rangeOverrides.findLast(
     ({ replacedStarts }) => replacedStarts.startAt <= occurrence.startAt,
   );
   if (!override) return occurrence;
-  const { component } = override;
-  const startAt = addMilliseconds(occurrence.startAt, getShiftMs(override));
-  if (!component.content.isAllDay) return { component, startAt };
-  // Across a daylight-saving change, a shift of whole days lands an hour off midnight.
-  return { component, startAt: getInstant(getLocalDate(addMilliseconds(startAt, DAY_MS / 2)), 0) };
+  const { component, replacedStarts } = override;
+  const timeZone = isFixedOffset(component.start.timeZone) ? 'UTC' : component.start.timeZone;
+  const shiftMinutes =
+    getWallClockMinute(component.startAt, timeZone) -
+    getWallClockMinute(replacedStarts.startAt, timeZone);
+  const minute = getWallClockMinute(occurrence.startAt, timeZone) + shiftMinutes;
+  return { component, startAt: getInstant(EPOCH_DATE, minute, timeZone) };
 }
 
 /** Returns the original starts whose occurrences can overlap `window`, with a margin for zones. */
@@ -88,6 +102,11 @@ export function expandSeries(
   if (!master) return overrides.map((override) => createOverrideRecord(uid, override));
 
   const firstOccurrence = { component: master, startAt: master.startAt };
+  const isRecurring =
+    overrides.length > 0 ||
+    masterComponent.some(({ name }) => name === 'RRULE' || name === 'RDATE');
+  if (!isRecurring) return [createRecord(uid, firstOccurrence, null)];
+
   const rules = masterComponent.filter((property) => property.name === 'RRULE');
   const addedOccurrences = getAddedOccurrences(masterComponent, master, resolveTimeZone);
   const rangeOverrides = overrides
@@ -106,16 +125,11 @@ export function expandSeries(
   const excludedStarts = getExcludedStarts(masterComponent, master.start, resolveTimeZone);
   const isExcluded = (startAt: Date): boolean =>
     excludedStarts.some((starts) => isWithin(startAt, starts));
-  const isRecurring = rules.length + addedOccurrences.length + overrides.length > 0;
   const regularRecords = [...occurrenceByStartMs.values()]
     .filter(({ startAt }) => !isExcluded(startAt))
     .filter(({ startAt }) => !overrides.some((other) => isWithin(startAt, other.replacedStarts)))
     .map((occurrence) =>
-      createRecord(
-        uid,
-        applyRangeOverrides(occurrence, rangeOverrides),
-        isRecurring ? occurrence.startAt : null,
-      ),
+      createRecord(uid, applyRangeOverrides(occurrence, rangeOverrides), occurrence.startAt),
     );
   const overrideRecords = overrides
     .filter((override) => !isExcluded(override.replacedStarts.startAt))

@@ -18,6 +18,12 @@ describe('text', () => {
     expect(previewVevent({ SUMMARY: 'Salt\u2028and Silver' })?.title).toBe('Salt and Silver');
   });
 
+  test('reads a file with a BOM and LF line ends', () => {
+    const text = `\ufeff${formatCalendar([buildVevent()]).replaceAll('\r', '')}`;
+
+    expect(previewIcal(Buffer.from(text)).events).toHaveLength(1);
+  });
+
   test('joins a line that is folded inside a character', () => {
     const bytes = Buffer.from(formatCalendar([buildVevent({ SUMMARY: 'Café' })]));
     const index = bytes.indexOf('é') + 1;

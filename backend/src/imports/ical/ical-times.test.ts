@@ -149,6 +149,16 @@ describe.each(['UTC', 'Asia/Tokyo', 'America/New_York'])('with the process in %s
       expect(getStarts(master, override)).toEqual(['01-20 12:00', '01-21 15:00', '01-22 15:00']);
     });
 
+    test('keeps the wall-clock time of occurrences moved across daylight saving', () => {
+      const series = buildVevent({ DTSTART: '20270312T120000', RRULE: 'FREQ=DAILY;COUNT=2' });
+      const override = buildVevent({
+        'RECURRENCE-ID;RANGE=THISANDFUTURE': '20270312T120000',
+        DTSTART: '20270313T120000',
+      });
+
+      expect(getStarts(series, override)).toEqual(['03-13 12:00', '03-14 12:00']);
+    });
+
     test('includes an occurrence moved into the window from outside it', () => {
       const laterMaster = buildVevent({ DTSTART: '20280121T200000Z', RRULE: 'FREQ=DAILY' });
       const override = buildVevent({ ...moved, 'RECURRENCE-ID': '20280122T200000Z' });

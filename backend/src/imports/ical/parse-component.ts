@@ -1,14 +1,12 @@
 import { addDays, getInstant, getLocalDate } from '@quadhop/domain/time/campus-time';
 import { addMilliseconds, DAY_MS } from '@quadhop/domain/time/durations';
-import type { VEvent } from 'node-ical';
 
-import { parseCoordinates, type SourceRecord } from '../feed';
-import { findProperty, getValue, type EventComponent } from './components';
-import { formatDateLine, parseDateValue, type DateValue } from './date-values';
+import { parseCoordinates, type RecordContent } from '../feed';
+import { findProperty, getText, getValue, type EventComponent } from './components';
+import { getValueInstant, parseDateValue, type DateValue } from './date-values';
 import { parseEventLines } from './parse-lines';
 import type { TimeZoneResolver } from './time-zones';
 
-const TEXT_PROPERTY_NAMES = ['SUMMARY', 'DESCRIPTION', 'LOCATION', 'URL', 'DURATION'];
 /** Luma has no URL property, and opens each description with the event's link. */
 const LUMA_LINK_PATTERN = /^[^\n]{0,60}?(https:\/\/(?:luma\.com|lu\.ma)\/\S+)/;
 
@@ -17,37 +15,40 @@ export interface ParsedComponent {
   start: DateValue;
   startAt: Date;
   durationMs: number;
-  content: Omit<SourceRecord, 'key' | 'occurrenceKey' | 'startAt' | 'endAt'>;
+  isAllDay: boolean;
+  content: RecordContent;
 }
 
-function getContent(
-  component: EventComponent,
-  event: VEvent,
-  isAllDay: boolean,
-): ParsedComponent['content'] {
-  const description = String(event.description ?? '');
-  const lumaLink = event.url ? null : LUMA_LINK_PATTERN.exec(description);
-  const [latText, lngText] = getValue(component, 'GEO').split(/\\?[;,]/);
+function getContent(component: EventComponent): RecordContent {
+  const description = getText(component, 'DESCRIPTION');
+  const url = getText(component, 'URL');
+  const lumaLink = url ? null : LUMA_LINK_PATTERN.exec(description);
+  const [latText, lngText] = getText(component, 'GEO').split(/[;,]/);
   const image = component.find(
     ({ name, parameters }) =>
       name === 'IMAGE' || (name === 'ATTACH' && /;FMTTYPE="?image\//i.test(parameters)),
   );
   return {
-    title: String(event.summary ?? ''),
+    title: getText(component, 'SUMMARY'),
     description: description.slice(lumaLink?.[0].length),
-    isAllDay,
-    location: String(event.location ?? ''),
+    location: getText(component, 'LOCATION'),
     room: '',
     coordinates: parseCoordinates(latText, lngText),
     attendanceMode: 'unknown',
-    url: event.url ?? lumaLink?.[1] ?? '',
+    url: lumaLink?.[1] ?? url,
     photoUrl: image?.value ?? '',
     types: component
       .filter((property) => property.name === 'CATEGORIES')
-      .flatMap((property) => property.value.split(',')),
+      .map((property) => property.value),
     isCancelled: /^CANCELL?ED$/i.test(getValue(component, 'STATUS')),
     isPrivate: /^(?:PRIVATE|CONFIDENTIAL)$/i.test(getValue(component, 'CLASS')),
   };
+}
+
+/** "PT1H30M" → 5,400,000 */
+function parseDurationMs(duration: string): number {
+  const { end } = parseEventLines(['DTSTART:19700101T000000Z', `DURATION:${duration}`]);
+  return end?.getTime() ?? 0;
 }
 
 export function parseComponent(
@@ -57,32 +58,24 @@ export function parseComponent(
   const startProperty = findProperty(component, 'DTSTART');
   if (!startProperty) throw new Error('the event has no DTSTART');
   const start = parseDateValue(startProperty, resolveTimeZone);
-  const isAllDay = start.time === null;
+  const startAt = getValueInstant(start);
 
-  // Parameters are left out, so that `node-ical` returns each text as a plain string.
-  const lines = TEXT_PROPERTY_NAMES.flatMap((name) => findProperty(component, name) ?? []).map(
-    ({ name, value }) => `${name}:${value}`,
-  );
-  lines.push(formatDateLine('DTSTART', start));
   const endProperty = findProperty(component, 'DTEND');
+  const duration = getValue(component, 'DURATION');
+  let durationMs = 0;
   if (endProperty) {
-    const end = parseDateValue(endProperty, resolveTimeZone, start.timeZone);
-    const endTime = isAllDay ? null : (end.time ?? 'T000000');
-    lines.push(formatDateLine('DTEND', { ...end, time: endTime }));
+    const endAt = getValueInstant(parseDateValue(endProperty, resolveTimeZone, start.timeZone));
+    durationMs = endAt.getTime() - startAt.getTime();
+  } else if (duration) {
+    durationMs = parseDurationMs(duration);
   }
-  const event = parseEventLines(lines);
-
-  return {
-    start,
-    startAt: isAllDay ? getInstant(start.date, 0) : new Date(event.start),
-    durationMs: (event.end ?? event.start).getTime() - event.start.getTime(),
-    content: getContent(component, event, isAllDay),
-  };
+  const isAllDay = start.time === null;
+  return { start, startAt, durationMs, isAllDay, content: getContent(component) };
 }
 
 /** Returns the end of an occurrence that starts at `startAt`. All-day events last whole days. */
 export function getOccurrenceEnd(component: ParsedComponent, startAt: Date): Date {
-  if (!component.content.isAllDay) return addMilliseconds(startAt, component.durationMs);
+  if (!component.isAllDay) return addMilliseconds(startAt, component.durationMs);
   const dayCount = Math.max(1, Math.round(component.durationMs / DAY_MS));
   return getInstant(addDays(getLocalDate(startAt), dayCount), 0);
 }

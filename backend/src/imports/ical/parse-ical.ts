@@ -8,7 +8,7 @@ import {
   type Rejection,
   type SourceRecord,
 } from '../feed';
-import { getValue, splitCalendar, type EventComponent } from './components';
+import { getText, getValue, splitCalendar, type EventComponent } from './components';
 import { expandSeries, type Series } from './expand-series';
 import { createTimeZoneResolver } from './time-zones';
 
@@ -51,7 +51,7 @@ export function parseIcalFeed(bytes: Buffer, window: TimeWindow): Feed {
   const records: SourceRecord[] = [];
   const rejected: Rejection[] = [];
   for (const series of groupSeries(eventComponents)) {
-    const title = getValue(series.master ?? series.overrides[0] ?? [], 'SUMMARY');
+    const title = getText(series.master ?? series.overrides[0] ?? [], 'SUMMARY');
     try {
       const seriesRecords = expandSeries(series, window, resolveTimeZone);
       if (seriesRecords.length === 0) {

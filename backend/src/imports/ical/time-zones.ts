@@ -36,6 +36,10 @@ function findFixedOffset(tzid: string): string | undefined {
   return hours && `(UTC${sign}${hours.padStart(2, '0')}:${minutes})`;
 }
 
+export function isFixedOffset(timeZone: string): boolean {
+  return timeZone.startsWith('(UTC');
+}
+
 /**
  * `node-ical` reads a floating time, and a zone that it does not know, in the zone of the process.
  * The resolver gives campus time for the first and throws for the second.

@@ -87,18 +87,20 @@ function getRecord({ event }: z.infer<typeof itemSchema>): SourceRecord {
   return {
     key: instance.id,
     occurrenceKey: null,
-    title: event.title,
-    description: event.description_text,
     ...getTimes(instance),
-    location: event.location_name || event.location || event.address,
-    room: event.room_number,
-    coordinates: parseCoordinates(event.geo?.latitude, event.geo?.longitude),
-    attendanceMode: event.experience === 'virtual' ? 'online' : 'inPerson',
-    url: event.localist_url,
-    photoUrl: event.photo_url,
-    types: event.filters.event_types.map((type) => type.name),
-    isCancelled: /^cancell?ed$/.test(event.status),
-    isPrivate: event.private,
+    content: {
+      title: event.title,
+      description: event.description_text,
+      location: event.location_name || event.location || event.address,
+      room: event.room_number,
+      coordinates: parseCoordinates(event.geo?.latitude, event.geo?.longitude),
+      attendanceMode: event.experience === 'virtual' ? 'online' : 'inPerson',
+      url: event.localist_url,
+      photoUrl: event.photo_url,
+      types: event.filters.event_types.map((type) => type.name),
+      isCancelled: /^cancell?ed$/.test(event.status),
+      isPrivate: event.private,
+    },
   };
 }
 

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   MAX_DESCRIPTION_LENGTH,
   MAX_TITLE_LENGTH,
@@ -8,13 +10,15 @@ import { httpUrlSchema } from '@quadhop/domain/schemas';
 import { decodeHTMLStrict } from 'entities';
 
 import type { EventSource } from '../event-source';
-import { RecordError, type SourceRecord } from '../feed';
+import { RecordError, type RecordContent } from '../feed';
 import { getEventLocation, type EventLocation } from './location';
 import { isMeetingLink, removeMeetingSentences } from './meeting-details';
 import { getPlainText, shortenText } from './plain-text';
 import { parseTitle } from './title';
 import type { VenueMatcher } from './venue-matcher';
 import { getVibe } from './vibe';
+
+type SourceDefaults = Pick<EventSource, 'fallbackUrl' | 'defaultVenue'>;
 
 export type EventContent = EventLocation &
   Pick<
@@ -28,14 +32,13 @@ function parseUrl(rawUrl: string): string | null {
   return httpUrlSchema.safeParse(url).success && !isMeetingLink(url) ? url : null;
 }
 
-/** Returns what `record` says apart from its times, or throws a `RecordError`. */
-export function getEventContent(
-  record: SourceRecord,
-  source: Pick<EventSource, 'fallbackUrl' | 'defaultVenue'>,
+function getEventContent(
+  record: RecordContent,
+  source: SourceDefaults,
   findVenue: VenueMatcher,
 ): EventContent {
   if (record.isPrivate) throw new RecordError('private', 'the source marks the event private');
-  const location = getEventLocation(record, source.defaultVenue, findVenue);
+  const { venueId, venueText, lat, lng } = getEventLocation(record, source.defaultVenue, findVenue);
   const { title, isCancelled } = parseTitle(record.title);
   if (title.length < MIN_TITLE_LENGTH) {
     throw new RecordError('missingTitle', `the title has under ${MIN_TITLE_LENGTH} characters`);
@@ -53,11 +56,32 @@ export function getEventContent(
   return {
     title: shortenText(title, MAX_TITLE_LENGTH),
     vibe: getVibe(record.types, title, description),
-    ...location,
+    venueId,
+    venueText,
+    lat,
+    lng,
     description,
     flyerUrl,
     flyerThumbnailUrl: flyerUrl,
     sourceUrl,
     status: record.isCancelled || isCancelled ? 'cancelled' : 'published',
+  };
+}
+
+/** Returns the event fields for what a record says, or throws a `RecordError`. */
+export type ContentNormalizer = (record: RecordContent) => EventContent;
+
+/** Calendars repeat a record in full for each of its dates, so the normalizer caches its results. */
+export function createContentNormalizer(
+  source: SourceDefaults,
+  findVenue: VenueMatcher,
+): ContentNormalizer {
+  const lastResultByTitle = new Map<string, { record: RecordContent; content: EventContent }>();
+  return (record) => {
+    const lastResult = lastResultByTitle.get(record.title);
+    if (lastResult && isDeepStrictEqual(lastResult.record, record)) return lastResult.content;
+    const content = getEventContent(record, source, findVenue);
+    lastResultByTitle.set(record.title, { record, content });
+    return content;
   };
 }

@@ -2,7 +2,7 @@ import type { CampusEvent } from '@quadhop/domain/events/event';
 import { getDistanceMeters } from '@quadhop/domain/geo/distance';
 
 import { isNearCampus } from '../../venues/campus-area';
-import { RecordError, type SourceRecord } from '../feed';
+import { RecordError, type RecordContent } from '../feed';
 import { removeMeetingDetails } from './meeting-details';
 import { getComparableText, getPlainText, shortenText } from './plain-text';
 import type { VenueMatcher } from './venue-matcher';
@@ -67,7 +67,7 @@ function formatVenueText(locationLine: string, room: string): string {
 
 /** Returns where `record` takes place, or throws a `RecordError` when that is nowhere. */
 export function getEventLocation(
-  record: SourceRecord,
+  record: RecordContent,
   defaultVenue: string | undefined,
   findVenue: VenueMatcher,
 ): EventLocation {
