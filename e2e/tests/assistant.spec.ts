@@ -1,3 +1,4 @@
+import type { User } from '@quadhop/domain/accounts/user';
 import { CAMPUS } from '@quadhop/domain/campus';
 import type { CampusEvent } from '@quadhop/domain/events/event';
 import { addMilliseconds, DAY_MS } from '@quadhop/domain/time/durations';
@@ -20,11 +21,13 @@ function createFreeFoodEvent(): Promise<CampusEvent> {
 }
 
 /** Other tests add events too, so the Events search narrows the assistant's list to `event`. */
-async function openAssistantOn(page: Page, event: CampusEvent): Promise<void> {
-  await openApp(page, await createMember());
+async function openAssistantOn(page: Page, event: CampusEvent): Promise<User> {
+  const member = await createMember();
+  await openApp(page, member);
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await page.getByLabel('Search events').fill(event.id);
   await openTab(page, 'Assistant');
+  return member;
 }
 
 async function openAssistantWithDistanceFilter(page: Page, isSharing: boolean): Promise<void> {
@@ -103,13 +106,21 @@ test('a cited card shows a later cancellation', async ({ page }) => {
 });
 
 test('a retry after a lost response is counted once', async ({ page }) => {
-  await openAssistantOn(page, await createFreeFoodEvent());
+  const member = await openAssistantOn(page, await createFreeFoodEvent());
   await loseNextResponse(page, 'askAssistant');
   await sendMessage(page, 'free food');
 
   await page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(page.getByText(/^I found 1 match/)).toBeVisible();
+  expect((await db.doc(`assistantUsage/${member.id}`).get()).get('messageCount')).toBe(1);
+});
+
+test('an answer lowers the messages left today', async ({ page }) => {
+  await openAssistantOn(page, await createFreeFoodEvent());
+
+  await sendMessage(page, 'free food');
+
   await expect(page.getByText('29 left today')).toBeVisible();
 });
 

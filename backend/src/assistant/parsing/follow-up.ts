@@ -40,8 +40,10 @@ export function isFollowUp(text: string, query: Query, previousQuery: Query): bo
   if (FOLLOW_UP_PATTERN.test(text) || REFINEMENT_PATTERN.test(text)) return true;
   if (NEW_REQUEST_PATTERN.test(text) && !MORE_RESULTS_PATTERN.test(text)) return false;
   if (!hasSubject(query)) return hasModifier(query) || query.optionalKeywords.length === 0;
-  const isFragment = splitWords(text).length <= MAX_FRAGMENT_WORD_COUNT && !hasModifier(query);
-  return isFragment && !hasSubject(previousQuery);
+  const maxWordCount = hasSubject(previousQuery)
+    ? MAX_FRAGMENT_WORD_COUNT
+    : 2 * MAX_FRAGMENT_WORD_COUNT;
+  return splitWords(text).length <= maxWordCount && !hasModifier(query);
 }
 
 function combineSubjects(firstSubjects: Subject[], secondSubjects: Subject[]): Subject[] {

@@ -21,6 +21,7 @@ import {
   createWeekendPeriod,
   getNextWeekday,
   NOW_LABEL,
+  STARTING_PREFIX,
 } from './periods';
 import { extractMentions, findMentions, type Extraction, type Rule } from './request-text';
 
@@ -117,6 +118,10 @@ function createWeekRules(now: Date): Rule<Period>[] {
       const isWeekend = getWeekday(today) > FRIDAY || getWeekday(today) === SUNDAY;
       return createDaysPeriod(isWeekend ? nextMonday : today, getNextWeekday(today, FRIDAY));
     }),
+    createRule('end of (?:the|this) week|later (?:this|in the) week', () => {
+      const thursday = addDays(sunday, -3);
+      return createDaysPeriod(thursday > today ? thursday : today, sunday);
+    }),
     createRule('next weekend', () => createWeekendPeriod('next weekend', nextSunday)),
     createRule('(?:this |the )?weekend', () => createWeekendPeriod('this weekend', sunday)),
     createRule('(?:this|the next|the coming|within a) week|the week', () =>
@@ -140,11 +145,12 @@ function createRelativeRules(now: Date): Rule<Period>[] {
       createDayPeriod(addDays(today, parseCount(counts[0] ?? counts[1])), now),
     ),
     createRule(
-      `(?:next|within the|within(?= \\S+ hours?)) (?:${COUNT} )?(hour|minute)s?|(?:have|got) ${COUNT} (hour|minute)s?(?: to kill| free)?`,
-      (groups) => {
+      `(?:(start(?:s|ing)?) (?:in the )?)?(?:next|within the|within(?= \\S+ hours?)) (?:${COUNT} )?(hour|minute)s?|(?:have|got) ${COUNT} (hour|minute)s?(?: to kill| free)?`,
+      ([startWord, ...groups]) => {
         const count = parseCount(groups[0] ?? groups[2]);
         const unit = groups[1] ?? groups[3] ?? '';
-        const label = `in the next ${formatCount(count, unit)}`;
+        const duration = count === 1 ? unit : formatCount(count, unit);
+        const label = `${startWord ? STARTING_PREFIX : ''}in the next ${duration}`;
         return createPeriod(label, nowMs, nowMs + count * getUnitMs(unit));
       },
     ),
@@ -154,8 +160,8 @@ function createRelativeRules(now: Date): Rule<Period>[] {
       const label = `in about ${formatCount(count, unit)}`;
       return createPeriod(label, targetMs - HOUR_MS / 2, targetMs + HOUR_MS / 2 + 1);
     }),
-    createRule('(?:starting|starts|start|happening) soon|about to start|in a bit', () =>
-      createPeriod('starting soon', nowMs, nowMs + SOON_MS),
+    createRule('(?:starting|starts|start) soon|about to start|in a bit', () =>
+      createPeriod(`${STARTING_PREFIX}soon`, nowMs, nowMs + SOON_MS),
     ),
     createRule('(?:the )?day after tomorrow', () => createDayPeriod(addDays(today, 2), now)),
     createRule('tomorrow', () => createDayPeriod(addDays(today, 1), now)),

@@ -127,7 +127,7 @@ export function extractWalkingMinutes(text: string): {
   const match = WALKING_MINUTES_PATTERN.exec(text);
   return {
     maxWalkingMinutes: match && parseCount(match[1] ?? match[2]),
-    remainingText: text.replace(WALKING_MINUTES_PATTERN, ` ${GAP} `).replace(/ +/g, ' ').trim(),
+    remainingText: removeMatches(text, WALKING_MINUTES_PATTERN),
   };
 }
 

@@ -55,6 +55,9 @@ describe('subjects', () => {
     ['art and music', 'art or music'],
     ['talks about water', '“water” talks'],
     ['im broke, whos feeding me', 'free food'],
+    ['free pizza', 'free pizza'],
+    ['events for film aficionados', 'films'],
+    ['want to learn about investing', 'finance'],
     ['free lunch', 'free lunch'],
     ['free concerts', 'free music'],
     ['im free tomorrow, any music?', 'music tomorrow'],
@@ -107,6 +110,11 @@ describe('follow-ups', () => {
     [['whats on tonight', 'anything later?'], 'events tonight after 9:00 PM'],
     [['music tonight', 'and sunday?', 'not jazz'], 'music on Sun, Jan 17, leaving out jazz'],
     [['talks near me', 'green'], 'talks within 10 minutes’ walk of Green Library'],
+    [['music tomorrow', 'and the day after?'], 'music on Sun, Jan 17'],
+    [
+      ['music near me', 'im in the green basement right now'],
+      'music within 10 minutes’ walk of Green Library',
+    ],
     [['music tonight', 'yoga on monday'], 'yoga on Mon, Jan 18'],
     [['music tonight', 'whats happening on monday'], 'events on Mon, Jan 18'],
   ])('reads %j', (messages, expectedText) => {

@@ -1,12 +1,13 @@
 import type { Query } from '@quadhop/domain/assistant/query';
 import { hasCoordinates } from '@quadhop/domain/geo/distance';
-import { addDays, getLocalTime } from '@quadhop/domain/time/campus-time';
+import { addDays, getLocalDate, getLocalTime } from '@quadhop/domain/time/campus-time';
 
 import type { AssistantRequest } from '../assistant-request';
 import { normalizeText } from '../text';
 import {
   BOREDOM_PATTERN,
   BROWSE_PATTERN,
+  NEXT_DAY_PATTERN,
   OFF_TOPIC_PATTERN,
   SMALL_TALK_PATTERN,
 } from '../vocabulary/request-words';
@@ -80,6 +81,25 @@ function hasOnlyKeywords(query: Query): boolean {
   return hasKeyword && !hasOtherPart && terms.every((term) => term.kind === 'keyword');
 }
 
+/** "I'm in the Huang basement right now" supplies a place, and no subject or time. */
+function continueWithPlace(text: string, query: Query, pendingQuery: Query): Query | null {
+  const hasTopic = query.isFreeFood || query.subjects.flat().some((term) => term.kind === 'topic');
+  if (!query.place || hasTopic) return null;
+  const period = query.period?.label === NOW_LABEL ? null : query.period;
+  return mergeFollowUp(
+    text,
+    { ...query, subjects: [], optionalKeywords: [], period },
+    pendingQuery,
+  );
+}
+
+/** Replaces "the day after" with the date that follows the previous request's day. */
+function resolveNextDay(text: string, previousQuery: Query | null): string {
+  const startMs = previousQuery?.period?.windows.at(-1)?.startMs;
+  if (startMs === undefined) return text;
+  return text.replace(NEXT_DAY_PATTERN, addDays(getLocalDate(new Date(startMs)), 1));
+}
+
 /** Returns the whole request that the message stands for, or null when it asks for no events. */
 function resolveQuery(text: string, query: Query, previousQuery: Query | null): Query | null {
   const isEmpty = !hasSubject(query) && !hasModifier(query);
@@ -104,16 +124,15 @@ export function parseRequest(request: AssistantRequest): ParsedRequest | null {
 
   const placeSources = getPlaceSources(request);
   const wasTonight = previousQuery?.period?.label === 'tonight';
-  const parsed = parseMessage(text, now, placeSources, wasTonight);
+  const parsed = parseMessage(resolveNextDay(text, previousQuery), now, placeSources, wasTonight);
   const pendingQuery = placeSources.isPlaceExpected ? previousQuery : null;
   if (pendingQuery && hasOnlyKeywords(parsed.query)) {
     return { query: pendingQuery, isPlaceUnknown: true };
   }
 
   const query =
-    pendingQuery && parsed.query.place && !hasSubject(parsed.query)
-      ? mergeFollowUp(text, parsed.query, pendingQuery)
-      : resolveQuery(text, parsed.query, previousQuery);
+    (pendingQuery && continueWithPlace(text, parsed.query, pendingQuery)) ??
+    resolveQuery(text, parsed.query, previousQuery);
   if (!query) return null;
   return {
     query: addImpliedPlace(addImpliedPeriod(query, text, parsed.hasClockTime, now)),

@@ -4,7 +4,13 @@ import { parsePhrases, singularize, splitWords } from '../text';
 import { COMMON_WORDS } from '../vocabulary/english-words';
 import { DISHES, DRINKS } from '../vocabulary/food-words';
 import { FILLER_WORDS, NEGATIONS, TOPIC_INTRODUCERS } from '../vocabulary/request-words';
-import { CLUE_KEYS, findTopic, getPhraseKey, getTopicVibe } from '../vocabulary/topics';
+import {
+  CLUE_KEYS,
+  findTopic,
+  getPhraseKey,
+  getTopicVibe,
+  isFormatTopic,
+} from '../vocabulary/topics';
 import { GAP } from './request-text';
 
 const MAX_PHRASE_WORD_COUNT = 4;
@@ -62,6 +68,10 @@ function tokenize(text: string): Token[] {
   return tokens;
 }
 
+function isSpecificTopic(term: Term): boolean {
+  return term.kind === 'topic' && !isVibeTerm(term) && !isFormatTopic(term.value);
+}
+
 /** Decides whether the unknown word at `index` names what is wanted, or is only conversation. */
 function isKeywordRequired(tokens: Token[], index: number): boolean {
   const clauseStartIndex = tokens.slice(0, index).findLastIndex(({ text }) => text === ',') + 1;
@@ -70,7 +80,10 @@ function isKeywordRequired(tokens: Token[], index: number): boolean {
   if (INTRODUCERS.has(lastWords.at(-1) ?? '') || INTRODUCERS.has(lastWords.join(' '))) return true;
   if (lastWords.at(-1) === 'on' && tokens[index - 2]?.type === 'term') return true;
   if (COMMON_WORDS.has(tokens[index]?.text ?? '')) return false;
-  if (tokens[index + 1]?.type === 'term') return true;
+  const neighborWords = [tokens[index - 1]?.text, tokens[index + 1]?.text];
+  if (tokens[index + 1]?.type === 'term' || neighborWords.includes('or')) return true;
+  // In "events for film buffs", the topic already says what is wanted.
+  if (tokens.some((token) => token.type === 'term' && isSpecificTopic(token.term))) return false;
 
   const hasCertainTerm = tokens.some((token) => token.type === 'term' && token.isCertain);
   const isAboutMember = precedingWords.some((word) => FIRST_PERSON_WORDS.has(word));

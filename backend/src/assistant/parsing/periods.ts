@@ -14,6 +14,8 @@ export const DAY_START_MINUTE = 4 * 60;
 export const EVENING_START_MINUTE = 17 * 60;
 export const ANY_TIME: Period = { label: 'at any time', windows: [] };
 export const NOW_LABEL = 'right now';
+/** Begins the label of a period that leaves out events already in progress. */
+export const STARTING_PREFIX = 'starting ';
 export const WEEKEND_LABEL_PATTERN = /weekend$/;
 
 export function createPeriod(label: string, startMs: number, endMs: number): Period {

@@ -44,7 +44,7 @@ export function normalizeRequest(message: string): string {
 }
 
 export function removeMatches(text: string, pattern: RegExp): string {
-  return text.replace(new RegExp(pattern.source, 'g'), GAP);
+  return collapseSpaces(text.replace(new RegExp(pattern.source, 'g'), ` ${GAP} `));
 }
 
 /** Applies the vocabulary's rewrites and removes its filler phrases. */

@@ -1,17 +1,24 @@
-import type { Place, Query, Subject } from '@quadhop/domain/assistant/query';
+import type { Place, Query, Subject, Term } from '@quadhop/domain/assistant/query';
 
+import { isFoodTerm } from '../parsing/parse-subjects';
 import { DEFAULT_WALKING_MINUTES } from '../search/match-place';
-import { getTopicVibe, isFormatTopic } from '../vocabulary/topics';
+import { FOOD_TOPIC, getTopicVibe, isFormatTopic } from '../vocabulary/topics';
 
 const MAX_NAMED_VENUE_COUNT = 2;
 
-/** The format comes last, as in "climate talks". */
+function isFormatOrVibe({ value }: Term): boolean {
+  return isFormatTopic(value) || getTopicVibe(value) !== undefined;
+}
+
+/** "climate talks", "talks with food", or "classical music" rather than "classical music music" */
 function describeSubject(terms: Subject): string {
-  const isFormat = (value: string): boolean => isFormatTopic(value) || Boolean(getTopicVibe(value));
-  return terms
-    .toSorted((first, second) => Number(isFormat(first.value)) - Number(isFormat(second.value)))
-    .map((term) => (term.kind === 'keyword' ? `“${term.value}”` : term.value))
-    .join(' ');
+  const hasFood = terms.length > 1 && terms.some((term) => term.value === FOOD_TOPIC);
+  const words = terms
+    .filter((term) => !hasFood || term.value !== FOOD_TOPIC)
+    .toSorted((first, second) => Number(isFormatOrVibe(first)) - Number(isFormatOrVibe(second)))
+    .flatMap((term) => (term.kind === 'keyword' ? `“${term.value}”` : term.value.split(' ')));
+  const text = words.filter((word, index) => words.lastIndexOf(word) === index).join(' ');
+  return hasFood ? `${text} with food` : text;
 }
 
 function describeSubjects(subjects: Subject[]): string {
@@ -34,6 +41,7 @@ function describePlace(place: Place, maxWalkingMinutes: number | null): string {
 function describeWhat({ subjects, isFreeFood, isFreeEntry, meal }: Query): string {
   const subjectText = describeSubjects(subjects);
   const freeFoodText = `free ${meal ?? 'food'}`;
+  if (isFreeFood && subjectText && subjects.flat().every(isFoodTerm)) return `free ${subjectText}`;
   if (isFreeFood) return subjectText ? `${subjectText} with ${freeFoodText}` : freeFoodText;
   const mealText = meal ? ` for ${meal}` : '';
   return `${isFreeEntry ? 'free ' : ''}${subjectText || 'events'}${mealText}`;

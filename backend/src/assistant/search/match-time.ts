@@ -4,7 +4,12 @@ import { getLocalTime, getWeekday } from '@quadhop/domain/time/campus-time';
 import { HOUR_MS, MINUTE_MS } from '@quadhop/domain/time/durations';
 
 import type { SearchableEvent } from '../assistant-request';
-import { DAY_START_MINUTE, EVENING_START_MINUTE, WEEKEND_LABEL_PATTERN } from '../parsing/periods';
+import {
+  DAY_START_MINUTE,
+  EVENING_START_MINUTE,
+  STARTING_PREFIX,
+  WEEKEND_LABEL_PATTERN,
+} from '../parsing/periods';
 
 const MINUTES_PER_DAY = 24 * 60;
 const FRIDAY = 5;
@@ -26,6 +31,7 @@ function isInPeriod(event: SearchableEvent, period: Period, now: Date): boolean 
   // An all-day event starts at midnight, which otherwise counts as the night before.
   const startMs = event.startAt.getTime() + (event.isAllDay ? DAY_START_MINUTE * MINUTE_MS : 0);
   const nowMs = now.getTime();
+  if (period.label.startsWith(STARTING_PREFIX) && startMs < nowMs) return false;
   return period.windows.some((window) => {
     const isUnderway = startMs <= nowMs && window.startMs <= nowMs && nowMs < window.endMs;
     return isUnderway || isFitting([startMs, endMs], [window.startMs, window.endMs]);

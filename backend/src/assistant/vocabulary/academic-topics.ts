@@ -105,7 +105,7 @@ export const ACADEMIC_TOPICS: TopicDefinitions = {
     `patient, physician, doctor, cancer, disease, vaccine, surgery, surgeon, hospital, epidemic,
       pandemic, epidemiology, oncology, cardiology, diagnosis, tumor, immunotherapy, grand rounds,
       antibiotic, diabetes, mcat, pre med, premed, med school`,
-    { requests: 'med, premed, pre med, med school, medical school' },
+    { requests: 'doctor, med, premed, pre med, med school, medical school' },
   ),
   'mental health': defineField(
     'mental health, wellbeing, well being, wellness',

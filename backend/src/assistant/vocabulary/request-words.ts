@@ -72,7 +72,8 @@ export const FILLER_WORDS = `a an the this that these those there theres here it
   details team teams near next last first during while because cause cuz since though tho anyway
   sorry wait nvm oops mean meant sure fine right now later earlier soon early late date topic subject
   field area world enough few couple several many much such per via throwing throw putting after before
-  until between palo alto`;
+  until between palo alto lover lovers buff buffs nerd nerds enthusiast enthusiasts prep prepping
+  preparing seeking vs versus against wanted tix tickets ticket fellas fam homie homies cmon bruv`;
 
 /** Phrases whose words would otherwise be read as a topic, a time, a place or a negation. */
 export const FILLER_PATTERNS = [
@@ -99,7 +100,7 @@ export const REWRITES: [pattern: RegExp, replacement: string][] = [
     'anything except',
   ],
   [
-    /\b(?:whos|who is|anyone|someone) (?:\w+ )?(?:feeding|feed) \w+|\bfeed (?:me|us)\b|\bget fed\b/,
+    /\b(?:whos|who is|anyone|someone) (?:\w+ )?(?:feeding|feed) \w+|\bfeed(?:s|ing)? (?:me|us|you|people|students)\b|\bget fed\b/,
     'free food',
   ],
   [
@@ -124,6 +125,10 @@ export const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\bafter (?:dark|sunset)\b/, 'at night'],
   [/\bgo(?:ing)? out(?= (?:tonight|(?:this |on )?(?:weekend|friday|saturday)))/, 'party'],
   [/\bnot too (late|early)\b|\bnothing too (late|early)\b/, 'not $1$2'],
+  [
+    /\b(no|not|non|nothing) (?:too )?(?:academic|school related|schoolwork)\b/,
+    'no talks or studying',
+  ],
   [/\bnon (\w+)/, 'not $1 ~'],
   [/\bhalf (?:an )?hour\b/, '30 minutes'],
   [/\bo ?clock\b|(?<=\d) ?ish\b/, ''],
@@ -188,6 +193,9 @@ export const REFINEMENT_PATTERN =
 export const NEW_REQUEST_PATTERN =
   /\b(?:whats|what is) (?:happening|going on|on|up|there|good)\b|\b(?:all|any|what) events\b|^events\b|\beverything\b|\bto do\b|\bshould i do\b|\bplans\b|\bstart over\b|\bin general\b|\banything at all\b/;
 
+export const NEXT_DAY_PATTERN =
+  /\b(?:the )?(?:(?:next|following) day|day after(?! tomorrow)(?: that)?)\b/;
+
 export const MORE_RESULTS_PATTERN = /\b(?:more|else|others?|another|the rest)\b/;
 
 /** Asks for events without saying which. */
@@ -204,7 +212,7 @@ export const SMALL_TALK_PATTERN =
 export const OFF_TOPIC_PATTERN = new RegExp(
   [
     /\b(?:weather|forecast|temperature|going to rain|gonna rain|will it rain|raining)\b/,
-    /\b(?:password|wifi|wi fi|sunet|axess|tuition|transcript|parking permit|laundry|printer)\b/,
+    /\b(?:password|wifi|wi fi|sunet|axess|tuition|transcript|parking permit|laundry|printer|bathroom|restroom)\b/,
     /\b(?:caltrain|marguerite|shuttle|samtrans|bart|next (?:bus|train)|uber|flight|directions)\b/,
     /\b(?:what time|when) (?:does|do|is) .*\b(?:close|open)\b(?! (?:mic|house|gym|play))/,
     /^is .*\b(?:open|closed)\b(?! (?:mic|house|gym|play|to))|\b(?:opening|library|dining|gym) hours\b/,
@@ -213,8 +221,9 @@ export const OFF_TOPIC_PATTERN = new RegExp(
     /\btell (?:me )?(?:a joke|a story|about yourself)\b|\b(?:who|what|how) are you\b/,
     /\bhow (?:do|can|to) (?:i )?(?:reset|change|drop|declare|enroll|register|pay|print|renew|solve|log|get to|apply|make|cook)\b/,
     /\b(?:ignore|disregard) (?:\w+ ){0,3}instructions\b|\bsystem prompt\b|\bmake up\b|\binvent\b/,
-    /^(?:why|how (?:many|much|old|tall|far|long|does))\b(?!.*\b(?:events?|talks?|parties|tickets?)\b)/,
+    /^(?:why|how (?:many|much|late|old|tall|far|long|does))\b(?!.*\b(?:events?|talks?|parties|tickets?)\b)/,
     /^who (?:is|was|were|wrote)\b(?! \w+ing)|\bwhere (?:do|can|should) i (?:park|print|buy)\b/,
+    /\b(?:class|classes|course|courses) (?:to|should i) take\b|\bmajor in\b|\bmy (?:grade|gpa)\b/,
     /\b(?:yesterday|last (?:night|week|weekend|month))\b/,
   ]
     .map((pattern) => pattern.source)
