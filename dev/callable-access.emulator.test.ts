@@ -53,7 +53,7 @@ describe.each(MEMBER_NAMES)('%s', (name) => {
 describe.each(CALLABLE_NAMES)('%s', (name) => {
   it.each([
     ['an array', [1, 2]],
-    ['a 1 MB string', 'x'.repeat(1_000_000)],
+    ['a string', 'text'],
   ])('refuses %s as its request', async (_description, data) => {
     expect(await getRefusalCode(name, data, idTokens.moderator)).toBe('invalidRequest');
   });
