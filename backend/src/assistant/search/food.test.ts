@@ -15,6 +15,8 @@ describe('findFreeFoodOffer', () => {
     'Free Thai food for the first 50',
     'Join us at 11:45 a.m. for lunch',
     'Reception to follow',
+    'Dinner is on the department',
+    'Lunch provided, no need to bring your own',
   ])('finds "%s"', (offer) => {
     expect(findOffer(`All are welcome. ${offer}.`)).toBe(offer);
   });
@@ -27,6 +29,7 @@ describe('findFreeFoodOffer', () => {
     'Dinner will be served. Tickets are $40.',
     'Free admission. Food trucks sell tacos outside.',
     'Experts debate free lunch programs.',
+    'How free breakfast changes test scores.',
     'Notebooks provided.',
     'Coffee provided.',
   ])('finds no offer in "%s"', (description) => {

@@ -15,6 +15,11 @@ const PRIZE_PATTERN =
 const NO_COST_PATTERN = createListPattern(words.NO_COST_PHRASES);
 const FREE_ENTRY_PATTERN = createListPattern(words.FREE_ENTRY_PHRASES);
 const NO_OFFER_PATTERN = createListPattern(words.NO_OFFER_PHRASES);
+/** Contains a phrase of `NO_OFFER_PATTERN`, and means the opposite. */
+const WAIVER_PATTERN =
+  /\b(?:no need to|dont have to|nothing to|wont|no) (?:pay|bring your own|purchase|swipe|meal swipe)\b|\bpay nothing\b|\bdonations (?:are )?welcome\b/g;
+/** "How free breakfast changes test scores" is what a talk is about. */
+const QUESTION_PATTERN = /^(?:how|why|what|who|whether|should|does)\b/;
 const FOOD_SUBJECT_PATTERN = createListPattern(words.FOOD_SUBJECT_PHRASES);
 const OFFER_PHRASE_PATTERN = createListPattern(words.OFFER_PHRASES);
 const FREE = `(?<!${compileList(words.NOT_COST_FREE_PREFIXES)} )\\bfree\\b(?! (?:admission|entry|speech|will|time|range|throw))`;
@@ -31,7 +36,7 @@ function createOfferPatterns(foodList: string): OfferPatterns {
   const food = `\\b${compileList(foodList)}(?:e?s)?\\b`;
   return {
     mention: new RegExp(food),
-    free: new RegExp(`${FREE}(?: (?!to\\b|for\\b|with\\b)[\\w&]+,?){0,3} ${food}`),
+    free: new RegExp(`${FREE}(?: (?!(?:to|for|with|of|on|about|at|in)\\b)[\\w&]+,?){0,4} ${food}`),
     provided: new RegExp(`${food}.{0,60}\\b${compileList(words.OFFER_SUFFIXES)}\\b`),
     invited: new RegExp(
       `\\b${compileList(words.OFFER_PREFIXES)}\\b.{0,50}${food}|\\b(?:over|(?:join|invite).{0,70} for(?: an?)?) (?:\\w+ )?${food}`,
@@ -62,9 +67,14 @@ export function isStatedFree(event: SearchableEvent): boolean {
   return FREE_PATTERN.test(event.vibe === 'talk' ? description : text) && !hasPrice(event);
 }
 
+function hasNoOfferPhrase(text: string): boolean {
+  return NO_OFFER_PATTERN.test(text.replace(WAIVER_PATTERN, ''));
+}
+
 function isOffer(clause: string, patterns: OfferPatterns, isTalkTitle: boolean): boolean {
   if (!patterns.mention.test(clause)) return OFFER_PHRASE_PATTERN.test(clause);
-  if (PRICE_PATTERN.test(clause) || NO_OFFER_PATTERN.test(clause)) return false;
+  if (PRICE_PATTERN.test(clause) || hasNoOfferPhrase(clause)) return false;
+  if (QUESTION_PATTERN.test(clause)) return false;
   if (FOOD_SUBJECT_PATTERN.test(clause))
     return /\b(?:will be|is|are) (?:provided|served)\b/.test(clause);
   // A talk can be titled "Who Pays for Free Lunch", so its title must say more than that.
@@ -94,7 +104,8 @@ export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolea
     clause.trim(),
   );
   // Food that comes with a paid ticket is not free, unless the event says that it is.
-  const isPaid = hasPrice(event) || /\b(?:meal swipe|meal plan|dining dollars)\b/.test(text);
+  const isPaid =
+    hasPrice(event) || /(?<!no )\b(?:meal swipe|meal plan|dining dollars)\b/.test(text);
   const offer = clauses.find((clause, index) => {
     const normalizedClause = normalizeText(clause);
     const isTalkTitle = event.vibe === 'talk' && index < titleClauses.length;
@@ -106,7 +117,7 @@ export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolea
 
   const isFoodTheEvent =
     event.vibe === 'food' && (hasFoodWord || !FOOD_OR_DRINK_PATTERNS.mention.test(text));
-  if (!isFoodTheEvent || isPaid || NO_OFFER_PATTERN.test(text)) return null;
+  if (!isFoodTheEvent || isPaid || hasNoOfferPhrase(text)) return null;
   return (
     clauses.find((clause) => {
       const normalizedClause = normalizeText(clause);

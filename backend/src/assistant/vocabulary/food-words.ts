@@ -28,7 +28,8 @@ export const OFFER_SUFFIXES = `provided, served, supplied, included, catered, of
   for attendees, for the first, for those who, for anyone, for every, for participants,
   for volunteers, with rsvp, our treat, on hand, up for grabs, will be there, arrives, await, awaits,
   both days, beforehand, handed out, given out, given away, paid for, costs nothing, cost nothing,
-  first come, to keep you, gratis, no charge, no cost, set out, laid out`;
+  first come, to keep you, gratis, no charge, no cost, set out, laid out, is on the, are on the,
+  paid by, funded by, thanks to, taken care of, at the end, at the break, all night`;
 
 /** Precedes a food to say that it is offered: "join us for lunch". */
 export const OFFER_PREFIXES = `complimentary, we provide, well provide, will provide, provides,
@@ -39,16 +40,20 @@ export const OFFER_PREFIXES = `complimentary, we provide, well provide, will pro
   enjoying, grab, help yourself to, include, includes, serving, serves, we serve, well serve,
   treat you to, treats you to, treating, is buying, are buying, were buying, we buy, we cover,
   is covering, fueled by, followed by, catered, plenty of, expect, get a free, gets a, comes with,
-  we order, were ordering, no cost, fuel up`;
+  we order, were ordering, no cost, fuel up, picking up the tab,
+  footing the bill, stay afterward for, stay after for, volunteers get, attendees get, everyone gets,
+  you get, youll get, participants get, receive, there is, theres, so will, cooking up, whipping up,
+  grilling, flipping, scooping, dishing out, is providing, are providing, well order, ordered`;
 
 /** Says that food is offered without naming a food. */
-export const OFFER_PHRASES = `feed you, feeds you, feeding everyone, eat for free, eat free,
+export const OFFER_PHRASES = `feed you, feeds you, feed everyone, well feed, feeding everyone, eat for free, eat free,
   eats free, reception to follow, reception follows, reception will follow, reception following,
   followed by a reception, light reception, catered reception, reception afterward, come hungry`;
 
 export const NO_COST_PHRASES = `no fee, no charge, no cost, free of charge, on us, on the house,
   for free, is free, its free, are free, all free, totally free, completely free, free for, free to,
-  free with, free and open, complimentary, costs nothing, nothing to pay, free event`;
+  free with, free and open, complimentary, costs nothing, nothing to pay, free event,
+  pay a cent, pay a thing, pay nothing, no payment, our treat, leave your wallet, wont cost`;
 
 export const FREE_ENTRY_PHRASES = `free admission, free entry, get in free, no cover, admission free,
   free concert, free class, free show, free screening, free workshop, free tickets`;
@@ -56,7 +61,10 @@ export const FREE_ENTRY_PHRASES = `free admission, free entry, get in free, no c
 /** In the same clause as a food, says that the food is not free. */
 export const NO_OFFER_PHRASES = `for sale, sale, sell, sells, selling, sold, purchase, purchased,
   buy your, to buy, can buy, pay, priced, prices, cash, venmo, concessions, meal swipe, swipe,
-  meal plan, dining dollars, your own, byo, bring a, bring your, bring some, bring lunch, pack a,
+  meal plan, dining dollars, bring your own, byo, bring a dish,
+  bring a snack, bring a lunch, bring a bag, bring a brown, bring a picnic, bring your lunch,
+  bring your dinner, bring lunch, bring dinner, bring snacks, bring food, pack a, pack your,
+  on your own, before you come, before you arrive, concession, farm stand, market,
   potluck, not provided, not be provided, not served, not be served, not included, not allowed,
   not permitted, no food, no outside, no refreshments, no snacks, no lunch, no dinner, no meal,
   no free, isnt provided, arent provided, wont be, eat before, eat beforehand, donate, donation,
@@ -68,7 +76,7 @@ export const FOOD_SUBJECT_PHRASES = `policy, policies, debate, debates, economis
   food choices, food access, school meal, school meals, school lunch, school lunches, theorem,
   such thing, research on, study of, history of, examines, examine, explores, discusses, argues, diet,
   nutrition, recipes, shelter, families in need, low income, unhoused, homeless, seniors,
-  food for thought`;
+  food for thought, documentary, film about, book about, talk about, lecture on, the science of`;
 
 /** "Gluten-free" and "feel free" do not mean free of charge. */
 export const NOT_COST_FREE_PREFIXES = `gluten, dairy, nut, sugar, fat, meat, alcohol, caffeine, soy,
