@@ -8,10 +8,14 @@ import {
   getPointNorth,
   getTimeInMinutes,
 } from '../testing/map-builders';
+import type { TransitStop } from '../transit/network';
 import type { Vehicle } from '../transit/snapshot';
+import type { Venue } from '../venues/venue';
+import type { LocatedEvent } from './map-data';
 import { createStopItem, createVehicleItem } from './marker-items';
 import {
-  createMarkerIndex,
+  createCampusIndex,
+  createStopIndex,
   getStaticItems,
   limitMarkerItems,
   MAX_MARKER_COUNT,
@@ -21,6 +25,10 @@ import { indexNetwork } from './network-index';
 import { CAMPUS_REGION } from './region';
 
 const network = indexNetwork(buildNetwork());
+
+function createMarkerIndex(stops: TransitStop[], venues: Venue[], events: LocatedEvent[]) {
+  return { ...createStopIndex(stops), ...createCampusIndex(venues, events) };
+}
 
 function buildVehicleItem(overrides: Partial<Vehicle>) {
   const vehicle = { ...buildVehicle(overrides), operatorId: 'marguerite' as const };

@@ -16,26 +16,30 @@ const MIN_ZOOM_LEVELS = { stations: 9, events: 12, stops: 13.5, venues: 14.5, al
 const CLUSTER_RADIUS_POINTS = { stops: 26, events: 36, venues: 44 };
 const MIN_VENUE_CLEARANCE_POINTS = 42;
 
-export interface MarkerIndex {
+interface StopIndex {
   stations: ClusterIndex<TransitStop>;
   stops: ClusterIndex<TransitStop>;
+}
+
+interface CampusIndex {
   venues: ClusterIndex<Venue>;
   events: ClusterIndex<LocatedEvent>;
 }
 
-export function createMarkerIndex(
-  stops: TransitStop[],
-  venues: Venue[],
-  events: LocatedEvent[],
-): MarkerIndex {
+/** In two parts, because events change often and stops are many. */
+export type MarkerIndex = StopIndex & CampusIndex;
+
+export function createStopIndex(stops: TransitStop[]): StopIndex {
   const indexStops = (mode: 'bus' | 'train'): ClusterIndex<TransitStop> =>
     createClusterIndex(
       stops.filter((stop) => OPERATORS[stop.operatorId].mode === mode),
       CLUSTER_RADIUS_POINTS.stops,
     );
+  return { stations: indexStops('train'), stops: indexStops('bus') };
+}
+
+export function createCampusIndex(venues: Venue[], events: LocatedEvent[]): CampusIndex {
   return {
-    stations: indexStops('train'),
-    stops: indexStops('bus'),
     venues: createClusterIndex(venues, CLUSTER_RADIUS_POINTS.venues),
     events: createClusterIndex(events, CLUSTER_RADIUS_POINTS.events),
   };

@@ -1,7 +1,8 @@
 import type { MapMarker, MapPolyline } from '@quadhop/domain/map/map-features';
 import { createVehicleItem } from '@quadhop/domain/map/marker-items';
 import {
-  createMarkerIndex,
+  createCampusIndex,
+  createStopIndex,
   getStaticItems,
   limitMarkerItems,
 } from '@quadhop/domain/map/marker-selection';
@@ -55,17 +56,19 @@ export function useMapFeatures(model: MapModel, mapWidth: number): MapFeatures {
   const zoom = getZoomLevel(region, mapWidth);
   const polylines = usePolylines(model, mountedRegion, Math.round(zoom));
 
-  const markerIndex = useMemo(() => {
-    if (selectedRoute) return createMarkerIndex(getRouteStops(network, selectedRoute), [], []);
-    return createMarkerIndex(
-      layerStops,
-      layers.includes('venues') ? venues : [],
-      layers.includes('events') ? todayEvents : [],
-    );
-  }, [network, selectedRoute, layers, layerStops, venues, todayEvents]);
+  const stopIndex = useMemo(
+    () => createStopIndex(selectedRoute ? getRouteStops(network, selectedRoute) : layerStops),
+    [network, selectedRoute, layerStops],
+  );
+  const hasVenues = !selectedRoute && layers.includes('venues');
+  const hasEvents = !selectedRoute && layers.includes('events');
+  const campusIndex = useMemo(
+    () => createCampusIndex(hasVenues ? venues : [], hasEvents ? todayEvents : []),
+    [hasVenues, venues, hasEvents, todayEvents],
+  );
   const staticItems = useMemo(
-    () => getStaticItems(markerIndex, mountedRegion, zoom),
-    [markerIndex, mountedRegion, zoom],
+    () => getStaticItems({ ...stopIndex, ...campusIndex }, mountedRegion, zoom),
+    [stopIndex, campusIndex, mountedRegion, zoom],
   );
 
   const vehicleItems = model.vehicles
