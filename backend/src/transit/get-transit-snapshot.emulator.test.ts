@@ -160,9 +160,12 @@ describe('an operator is unavailable, with no times,', () => {
     });
   });
 
-  it('after its schedule has ended', async () => {
+  it.each([
+    ['before its schedule begins', '2019-12-31T08:00-08:00'],
+    ['after its schedule has ended', '2100-01-02T08:00-08:00'],
+  ])('%s', async (_description, now) => {
     const fixture = await createImportedFixture();
-    fixture.context.now = new Date('2100-01-02T08:00-08:00');
+    fixture.context.now = new Date(now);
 
     expect(await loadOperator(fixture, 'bart')).toMatchObject({ reason: 'noSchedule' });
   });

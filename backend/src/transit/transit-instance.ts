@@ -50,8 +50,7 @@ export class TransitInstance {
       this.schedules.getIndex(manifest, operatorId),
       readRealtime(this.feeds, this.sources[operatorId].realtime, now),
     ]);
-    if (!index || index.calendar.hasEnded(nowMs))
-      return { status: 'unavailable', reason: 'noSchedule' };
+    if (!index?.calendar.isInEffect(nowMs)) return { status: 'unavailable', reason: 'noSchedule' };
 
     const version = `${scheduleVersion},${responses.version}`;
     const timetable = await this.timetables.get(operatorId, version, async () => {

@@ -1,9 +1,7 @@
-import { readFileSync } from 'node:fs';
-
-import { getRealDataPath } from '@quadhop/backend/src/testing/real-data';
 import { compileSchedule } from '@quadhop/backend/src/transit/schedule/compile-schedule';
 import { openGtfsArchive } from '@quadhop/backend/src/transit/schedule/gtfs-archive';
 import { ServiceCalendar } from '@quadhop/backend/src/transit/schedule/service-calendar';
+import { CAPTURE_DIRECTORIES, readCapture } from '@quadhop/backend/src/transit/testing/captures';
 import {
   createCalendarRow,
   createGtfsZip,
@@ -16,9 +14,15 @@ export interface Capture {
   weekStartDate: LocalDate;
 }
 
+export const CAPTURES = {
+  caltrain: { directory: CAPTURE_DIRECTORIES.caltrain, weekStartDate: '2026-03-16' },
+  bart: { directory: CAPTURE_DIRECTORIES.bart, weekStartDate: '2026-10-12' },
+  samtrans: { directory: CAPTURE_DIRECTORIES.samtrans, weekStartDate: '2018-03-19' },
+} satisfies Record<string, Capture>;
+
 /** Returns the captured schedule with one of its weeks repeating, so that it never expires. */
 export function createCapturedGtfs({ directory, weekStartDate }: Capture): Buffer {
-  const zipBytes = readFileSync(getRealDataPath(`transit/${directory}/gtfs.zip`));
+  const zipBytes = readCapture(directory);
   const schedule = compileSchedule(zipBytes);
   const calendar = new ServiceCalendar(schedule);
   const days = Array.from({ length: 7 }, (_, dayIndex) =>

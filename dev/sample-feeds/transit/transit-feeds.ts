@@ -2,7 +2,7 @@ import { OPERATOR_IDS, OPERATORS, type OperatorId } from '@quadhop/domain/transi
 import type { Router } from 'express';
 
 import type { SampleFeedGroup } from '../../server/sample-feed';
-import { createCapturedGtfs, type Capture } from './captured-gtfs';
+import { CAPTURES, createCapturedGtfs, type Capture } from './captured-gtfs';
 import { MARGUERITE_NETWORK } from './marguerite-network';
 import {
   createBartRouter,
@@ -29,17 +29,17 @@ const SAMPLE_OPERATORS: Record<OperatorId, SampleOperator> = {
   marguerite: { network: MARGUERITE_NETWORK, capture: null, createRouter: createMargueriteRouter },
   caltrain: {
     network: CALTRAIN_NETWORK,
-    capture: { directory: 'caltrain-2026-02', weekStartDate: '2026-03-16' },
+    capture: CAPTURES.caltrain,
     createRouter: createCaltrainRouter,
   },
   bart: {
     network: BART_NETWORK,
-    capture: { directory: 'bart-2026-10', weekStartDate: '2026-10-12' },
+    capture: CAPTURES.bart,
     createRouter: createBartRouter,
   },
   samtrans: {
     network: SAMTRANS_NETWORK,
-    capture: { directory: 'samtrans-2018', weekStartDate: '2018-03-19' },
+    capture: CAPTURES.samtrans,
     createRouter: createSamTransRouter,
   },
 };

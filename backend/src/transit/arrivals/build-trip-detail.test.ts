@@ -55,6 +55,10 @@ describe('a trip’s detail', () => {
     );
   });
 
+  it('does not exist for a date years away', () => {
+    expect(getDetail({}, 't1', '2050-01-01')).toBeUndefined();
+  });
+
   it('reports a cancellation', () => {
     const updates = [{ trip: { tripId: 't1', scheduleRelationship: TripRelationship.CANCELED } }];
 

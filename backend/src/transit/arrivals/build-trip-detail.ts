@@ -1,4 +1,5 @@
 import type { LocalDate } from '@quadhop/domain/time/campus-time';
+import { DAY_MS } from '@quadhop/domain/time/durations';
 import { getQualifiedId } from '@quadhop/domain/transit/qualified-id';
 import type { tripDetailSchema } from '@quadhop/domain/transit/trip';
 import type * as z from 'zod';
@@ -11,6 +12,9 @@ import { selectAlerts } from './select-alerts';
 import { findUpdatedRun } from './timetable';
 import { getDistanceFromRunMs, getEstimate, getPublicTripId, type TripRun } from './trip-run';
 
+/** The calendar keeps each date that it resolves, so a caller must not name any number of them. */
+const MAX_DATE_DISTANCE_MS = 400 * DAY_MS;
+
 /** Returns the run of `publicTripId` on `serviceDate`, or without a date the nearest one. */
 export function findRun(
   { timetable, nowMs }: OperatorView,
@@ -18,6 +22,8 @@ export function findRun(
   serviceDate: LocalDate | null,
 ): TripRun | undefined {
   const { index, addedRuns } = timetable;
+  if (serviceDate && Math.abs(Date.parse(serviceDate) - nowMs) > MAX_DATE_DISTANCE_MS)
+    return undefined;
   const addedRun = addedRuns.find(({ trip }) => trip.id === publicTripId);
   if (addedRun) return addedRun;
 

@@ -64,6 +64,11 @@ export class ServiceCalendar {
     return this.listDays(timeMs - DAY_MS, timeMs + DAY_MS);
   }
 
+  /** Outside this period the schedule says nothing, which differs from saying that nothing runs. */
+  isInEffect(timeMs: number): boolean {
+    return timeMs >= this.getDay(this.schedule.firstServiceDate).startMs && !this.hasEnded(timeMs);
+  }
+
   hasEnded(timeMs: number): boolean {
     return timeMs > this.getDay(this.schedule.lastServiceDate).startMs + this.dayLengthMs;
   }
