@@ -1,6 +1,7 @@
 import { test as baseTest, type BrowserContext, type Page } from '@playwright/test';
 
 import { postFeedFault, type FeedFault } from './dev-server';
+import { trackListeners } from './listener-cleanup';
 
 export { expect } from '@playwright/test';
 
@@ -18,18 +19,23 @@ export const test = baseTest.extend<Fixtures>({
   async context({ context }, use) {
     const uncaughtErrors: string[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+    const closePages = trackListeners(context);
     await use(context);
+    await closePages();
     baseTest.expect(uncaughtErrors, 'uncaught errors in the app').toEqual([]);
   },
 
   async openSecondPhone({ browser }, use) {
-    const contexts: BrowserContext[] = [];
+    const phones: { context: BrowserContext; closePages(): Promise<void> }[] = [];
     await use(async () => {
       const context = await browser.newContext();
-      contexts.push(context);
+      phones.push({ context, closePages: trackListeners(context) });
       return context.newPage();
     });
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const { context, closePages } of phones) {
+      await closePages();
+      await context.close();
+    }
   },
 
   async setFeedFault({ request }, use) {
