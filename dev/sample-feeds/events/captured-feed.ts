@@ -13,6 +13,8 @@ import { formatCampusDateTime, getFeedDate } from './sample-dates';
 const instanceSchema = z.looseObject({ start: z.string(), end: z.string().nullable() });
 const itemSchema = z.object({
   event: z.looseObject({
+    // The photos are on the vendor's servers, and the sample campus needs no internet.
+    photo_url: z.unknown().transform(() => null),
     event_instances: z.tuple([z.object({ event_instance: instanceSchema })]),
   }),
 });

@@ -10,7 +10,6 @@ const BLOCK_TAG_PATTERN = /<\/?(?:p|div|h[1-6]|ul|ol|table|blockquote)(?:\s[^<>]
 const LIST_ITEM_TAG_PATTERN = /<li(?:\s[^<>]*)?>/gi;
 // A tag name ends in a space, "/" or ">", so "<ana@example.org>" and "p < 0.05" stay.
 const TAG_PATTERN = /<\/?(?:[a-z]:)?[a-z][a-z0-9-]*(?:\s[^<>]*)?\/?>/gi;
-// eslint-disable-next-line no-control-regex -- the pattern exists to remove control characters
 const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\x7f\xad\u200b\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const IRREGULAR_SPACE_PATTERN = /[^\S\n]{2,}|[^\S\n ]/g;
 
