@@ -1,8 +1,11 @@
+import { promisify } from 'node:util';
+
 import { userSchema } from '@quadhop/domain/accounts/user';
 import { FUNCTIONS_REGION } from '@quadhop/domain/campus';
 import type { Contract, RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import type { ErrorCode } from '@quadhop/domain/errors/error-messages';
+import compression from 'compression';
 import {
   HttpsError,
   onCall,
@@ -17,6 +20,11 @@ import { parseDocument } from './documents';
 
 export interface PublicContext extends ServerContext {
   ipAddress: string;
+}
+
+export interface FunctionOptions extends CallableOptions {
+  /** Compresses large responses, which Cloud Run does not do by itself. */
+  isCompressed?: boolean;
 }
 
 type Handler<C extends Contract, Context> = (
@@ -34,6 +42,8 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   writeConflict: 'aborted',
   eventNotFound: 'not-found',
 };
+
+const enableCompression = promisify(compression());
 
 function parseRequest<C extends Contract>(contract: C, data: unknown): RequestOutput<C> {
   const result = contract.requestSchema.safeParse(data ?? {});
@@ -58,10 +68,12 @@ async function createMemberContext(request: CallableRequest): Promise<MemberCont
 }
 
 function defineCallable(
-  options: CallableOptions,
+  { isCompressed = false, ...options }: FunctionOptions,
   handleRequest: (request: CallableRequest) => Promise<unknown>,
 ): CallableFunction<unknown, unknown> {
   return onCall({ region: FUNCTIONS_REGION, ...options }, async (request) => {
+    const { rawRequest } = request;
+    if (isCompressed && rawRequest.res) await enableCompression(rawRequest, rawRequest.res);
     try {
       return await handleRequest(request);
     } catch (error) {
@@ -76,7 +88,7 @@ function defineCallable(
 export function definePublicCallable<C extends Contract>(
   contract: C,
   handler: Handler<C, PublicContext>,
-  options: CallableOptions = {},
+  options: FunctionOptions = {},
 ): CallableFunction<unknown, unknown> {
   return defineCallable(options, (request) => {
     // Google's front end appends the peer address. Earlier entries are supplied by the client.
@@ -89,7 +101,7 @@ export function definePublicCallable<C extends Contract>(
 export function defineMemberCallable<C extends Contract>(
   contract: C,
   handler: Handler<C, MemberContext>,
-  options: CallableOptions = {},
+  options: FunctionOptions = {},
 ): CallableFunction<unknown, unknown> {
   return defineCallable(options, async (request) => {
     const context = await createMemberContext(request);
