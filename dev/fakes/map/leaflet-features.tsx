@@ -49,7 +49,6 @@ export const LeafletMarker = memo(function LeafletMarker(props: LeafletMarkerPro
     layer.setIcon(
       L.divIcon({ html: element, className: '', iconSize: [width, height], iconAnchor }),
     );
-    // A listener on the layer keeps the click from also reaching the map.
     layer.setZIndexOffset(zIndex * Z_INDEX_STEP).on('click', () => onPress?.(id));
     layer.addTo(map);
     return () => void layer.remove().off('click');

@@ -20,10 +20,12 @@ export function getLocatedEvents(events: CampusEvent[], now: Date): LocatedEvent
   return events.filter((event) => !hasEventEnded(event, now)).filter(hasCoordinates);
 }
 
-/** Includes the events in progress that started on an earlier date. */
+/** Includes the events in progress that started on an earlier date. All-day events come last. */
 export function getTodayEvents(events: LocatedEvent[], now: Date): LocatedEvent[] {
   const { endAt } = getDayWindow(getLocalDate(now));
-  return events.filter((event) => event.startAt < endAt);
+  return events
+    .filter((event) => event.startAt < endAt)
+    .sort((first, second) => Number(first.isAllDay) - Number(second.isAllDay));
 }
 
 export function filterByIds<T extends { id: string }>(items: T[], ids: readonly string[]): T[] {

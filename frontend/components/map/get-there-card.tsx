@@ -54,7 +54,7 @@ function JourneyOptions({ eventId, journey }: { eventId: string; journey: Journe
       />
       <Divider />
       {walkRow}
-      {ride.operatorId !== 'marguerite' && <OperatorAttribution operatorIds={[ride.operatorId]} />}
+      <OperatorAttribution operatorIds={[ride.operatorId]} />
     </>
   );
 }

@@ -1,8 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { LayerControls } from '../../components/map/layer-controls';
 import { LocateButton } from '../../components/map/locate-button';
@@ -25,15 +24,15 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
   const { scheme } = useTheme();
   const isReducedMotion = useIsReducedMotion();
   const insets = useScreenInsets();
-  const frame = useSafeAreaFrame();
+  const { width, height } = useWindowDimensions();
   const { coordinates } = useLocation();
 
   const [region, setRegion] = useState(() => getStartRegion(coordinates));
   const model = useCreateMapModel(route.params, region);
   const { camera, locateMember } = useMapCamera(model.selection, model, region);
-  const { markers, polylines, handleMarkerPress } = useMapFeatures(model, frame.width);
+  const { markers, polylines, handleMarkerPress } = useMapFeatures(model, width);
 
-  const sheetHeights = useSheetHeights(frame.height);
+  const sheetHeights = useSheetHeights(height);
   const sheetTop = useSharedValue(0);
   const coveredHeight = Math.min(sheetHeights[model.position], sheetHeights.half);
   const isMapHidden = model.position === 'full';
@@ -61,7 +60,7 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
         </View>
         <LocateButton
           sheetTop={sheetTop}
-          minSheetTop={frame.height - sheetHeights.half}
+          minSheetTop={height - sheetHeights.half}
           onPress={locateMember}
         />
         <MapSheet heights={sheetHeights} animatedTop={sheetTop} />

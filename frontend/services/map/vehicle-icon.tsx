@@ -1,7 +1,7 @@
 import type { VehicleMarker } from '@quadhop/domain/map/map-features';
 import { getBadgeTextColor } from '@quadhop/domain/map/route-badge';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 
 import { MARKER_COLORS, VEHICLE_FONT_SIZES } from '../../styles/map-palette';
 import { TYPOGRAPHY } from '../../styles/typography';
@@ -11,6 +11,11 @@ const DISC_SIZE = 31;
 const MAX_REGULAR_TEXT_LENGTH = 2;
 
 type VehicleIconProps = Pick<VehicleMarker, 'badgeText' | 'color' | 'bearing' | 'isStale'>;
+
+/** The square corner is the top right one, which points north-east before rotation. */
+function getPointerStyle(bearing: number): ViewStyle {
+  return { borderTopRightRadius: 0, transform: [{ rotate: `${bearing - 45}deg` }] };
+}
 
 /** A route badge whose outline comes to a point in the direction of travel. */
 export function VehicleIcon({
@@ -27,25 +32,15 @@ export function VehicleIcon({
   };
   return (
     <View style={styles.frame}>
-      {bearing !== null && (
-        // The square corner is the top right one, which points north-east before rotation.
-        <View
-          style={[
-            styles.pointer,
-            { backgroundColor, transform: [{ rotate: `${bearing - 45}deg` }] },
-          ]}
-        />
-      )}
-      <View style={[styles.disc, { backgroundColor }]}>
-        <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]}>
-          {badgeText}
-        </Text>
-      </View>
+      <View
+        style={[styles.disc, { backgroundColor }, bearing !== null && getPointerStyle(bearing)]}
+      />
+      <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle]}>
+        {badgeText}
+      </Text>
     </View>
   );
 }
-
-const circle = { width: DISC_SIZE, height: DISC_SIZE, borderRadius: DISC_SIZE / 2 };
 
 const styles = StyleSheet.create({
   frame: {
@@ -54,17 +49,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  pointer: {
-    ...circle,
-    position: 'absolute',
-    borderTopRightRadius: 0,
-    borderWidth: 1.5,
-    borderColor: MARKER_COLORS.outline,
-  },
   disc: {
-    ...circle,
-    alignItems: 'center',
-    justifyContent: 'center',
+    position: 'absolute',
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    borderRadius: DISC_SIZE / 2,
     borderWidth: 2,
     borderColor: MARKER_COLORS.outline,
   },
