@@ -16,21 +16,27 @@ export function useReferences<T>(
   const { database } = useServices();
   const [entries, setEntries] = useMemberState(definition);
   const listenersRef = useRef(new Map<string, Unsubscribe>());
+  // A refusal or an error ends a listener. The next change of `ids` starts it again.
+  const endedIdsRef = useRef(new Set<string>());
 
   useEffect(() => {
     const listeners = listenersRef.current;
+    const endedIds = endedIdsRef.current;
     const { collection, schema } = definition;
-    for (const id of ids) {
-      if (listeners.has(id)) continue;
+    for (const id of new Set(ids)) {
+      if (listeners.has(id) && !endedIds.has(id)) continue;
+      endedIds.delete(id);
+      listeners.get(id)?.();
       const unsubscribe = database.subscribeToDocument(
         { collection, id, schema },
         {
-          onData: (document) =>
-            setEntries((current) => addReferenceEntry(current, [id, document], listeners.size)),
+          onData(document) {
+            if (document === null) endedIds.add(id);
+            setEntries((current) => addReferenceEntry(current, [id, document], listeners.size));
+          },
           // The saved document stays, and the feed's own listener reports the disconnection.
           onDisconnect: () => undefined,
-          // The next change of `ids` starts a new listener.
-          onError: () => listeners.delete(id),
+          onError: () => endedIds.add(id),
         },
       );
       listeners.set(id, unsubscribe);

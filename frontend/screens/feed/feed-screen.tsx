@@ -18,7 +18,7 @@ import type { PostDetails } from '../../hooks/feed/use-post-details';
 import { useNow } from '../../hooks/use-now';
 import { SPACING } from '../../styles/tokens';
 
-const END_THRESHOLD_SCREEN_COUNT = 0.3;
+const END_THRESHOLD_SCREEN_COUNT = 0.1;
 
 /**
  * The list keeps its first visible item in position. The carousel is an item and not the list's
