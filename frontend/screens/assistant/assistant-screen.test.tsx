@@ -150,7 +150,7 @@ describe('location sharing', () => {
 
   it('sends the location after the member turns sharing on', async () => {
     const services = await renderAssistant();
-    fireEvent(screen.getByRole('switch', { name: 'Share my location' }), 'valueChange', true);
+    fireEvent(screen.getByLabelText('Share my location'), 'valueChange', true);
     await advanceTime(0);
     await sendMessage();
     expect(getRequests(services)[0]?.location).toEqual(CAMPUS.center);
@@ -159,7 +159,7 @@ describe('location sharing', () => {
   it('stops sending the location before the server has stored the change', async () => {
     const services = await renderAssistant({ user: SHARING_USER });
     jest.spyOn(services.database, 'updateUser').mockReturnValue(new Promise(() => undefined));
-    fireEvent(screen.getByRole('switch', { name: 'Share my location' }), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Share my location'), 'valueChange', false);
     await sendMessage();
     expect(getRequests(services)[0]).not.toHaveProperty('location');
   });

@@ -46,6 +46,7 @@ export const ACTIVITY_TOPICS: TopicDefinitions = {
     clues: `salsa, bachata, tango, waltz, ballroom, ballet, lindy hop, choreography, bhangra,
       breakdance, flamenco, folklorico, two step, disco, dj, east coast swing, west coast swing`,
     exceptions: 'and salsa, salsa bar',
+    excludedVibes: ['talk', 'study', 'food'],
   }),
   theater: defineGenre('theater, theatre, stage play, a play, theatrical, musical theater', {
     requests: 'drama, acting, plays, a musical, musicals, broadway',

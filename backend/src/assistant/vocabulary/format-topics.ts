@@ -26,7 +26,7 @@ export const FORMAT_TOPICS: TopicDefinitions = {
     vibe: 'music',
     requests: `live music, concert, gig, band, live band, musician, tunes, music show, live show,
       music performance, musical performance, live set, jam, jam session, music event`,
-    clues: 'concert, recital, karaoke, open mic, live music, jam session, orchestra, choir',
+    clues: 'concert, recital, karaoke, live music, jam session, orchestra, choir',
   },
   sports: {
     vibe: 'sports',

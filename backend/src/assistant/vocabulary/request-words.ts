@@ -5,7 +5,8 @@ export const SHORTHAND: Record<string, string> = {
   tonight: 'tonite, 2nite, 2night, tn, tnite, tonights, tngt, to night',
   today: '2day, tdy, todays',
   night: 'nite, nights',
-  'right now': 'rn, atm, at the moment, as we speak, currently, right this second, this minute',
+  'right now':
+    'rn, atm, at the moment, as we speak, currently, right this second, this minute, at this moment, this very moment, this instant, right away, immediately, presently',
   weekend: 'wknd, wkend, wkd, week end, weekends',
   week: 'wk',
   next: 'nxt',
@@ -203,7 +204,8 @@ export const BROWSE_PATTERN =
   /\b(?:events?|happening|going on|whats (?:on|up|good|next)|to do|bored|fun|anything|something|stuff|plans|recommend|suggest|surprise|upcoming|coming up|everything|should i)\b/;
 
 /** Asks for anything at all, whatever other everyday words the message has. */
-export const BOREDOM_PATTERN = /\b(?:bored|to do|surprise me|whats (?:happening|going on))\b/;
+export const BOREDOM_PATTERN =
+  /\b(?:bored|to do|surprise me|what (?:can|should) (?:i|we) (?:do|go to|attend)|whats (?:happening|going on))\b/;
 
 export const SMALL_TALK_PATTERN =
   /^(?:\W|hi|hey|hello|yo|thanks|thank you|thx|ty|ok|okay|cool|nice|great|help|lol)*$/;
