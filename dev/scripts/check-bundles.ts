@@ -11,6 +11,7 @@ import { runExpoExport } from './expo';
 import { registerCleanup, runScript, ScriptError } from './script-lifecycle';
 
 const FRONTEND_DIRECTORY = path.join(ROOT_DIRECTORY, 'frontend');
+const APP_MODULE_PATH = '/frontend/app.tsx';
 
 async function listFiles(directory: string, namePattern: RegExp): Promise<string[]> {
   const names = await readdir(directory, { recursive: true }).catch(() => []);
@@ -34,7 +35,10 @@ async function listAppModules(): Promise<string[]> {
     const sourceMap: { sources: string[] } = JSON.parse(await readFile(mapPath, 'utf8'));
     modulePaths.push(...sourceMap.sources);
   }
-  return modulePaths;
+  if (modulePaths.includes(APP_MODULE_PATH)) return modulePaths;
+  throw new ScriptError(
+    `The source maps do not list ${APP_MODULE_PATH}, so their paths cannot be checked.`,
+  );
 }
 
 async function listFunctionsModules(): Promise<string[]> {
