@@ -136,6 +136,10 @@ test('managing an event', async ({ page, host, createTemporaryEvent }) => {
   await getButton(page, 'Save changes').click();
   await page.getByText(/Another host changed/).waitFor();
   await captureScreen(page, 'event-form-conflict', WITH_VARIANTS);
+
+  await db.doc(`events/${event.id}`).delete();
+  await page.getByText('It was deleted, or hidden by a moderator.').waitFor();
+  await captureScreen(page, 'event-form-unavailable');
 });
 
 test('invitations', async ({ page, host, createTemporaryEvent }) => {
@@ -156,6 +160,10 @@ test('invitations', async ({ page, host, createTemporaryEvent }) => {
   await getButton(page, /^Dismiss invitation/).waitFor();
   await page.getByText(/Maya Okafor invited you/).waitFor();
   await captureScreen(page, 'invitations', WITH_VARIANTS);
+
+  await getButton(page, new RegExp(`^${event.title}`)).click();
+  await getButton(page, /^Accept/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invitation-on-event');
 });
 
 test('share links in the app', async ({ page, host, createTemporaryEvent }) => {

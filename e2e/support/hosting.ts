@@ -17,7 +17,6 @@ export async function readHostedEvents(host: User): Promise<CampusEvent[]> {
 
 /** `host` is a new member whose events are deleted when the test ends. */
 export const test = baseTest.extend<{ host: User }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from the pattern.
   async host({}, use) {
     const host = await createMember({ displayName: 'Maya Okafor' });
     await use(host);

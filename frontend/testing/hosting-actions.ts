@@ -1,13 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
-import { advanceTime } from './render-app';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-}
-
 export function typeText(label: string, text: string): void {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }

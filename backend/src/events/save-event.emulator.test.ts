@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import type { MemberContext } from '../platform/context';
 import { createTestContext, createTestMember, storeDocument } from '../testing/emulator-project';
+import { getEventIdPrefix } from '../imports/build-events';
 import { createPass } from '../passes/create-pass';
 import { SAVE_RATE_LIMIT, saveEvent } from './save-event';
 import {
@@ -53,6 +54,12 @@ describe('creating an event', () => {
     const venue = await storeDocument(host, 'venues', buildVenue());
     await saveEvent(buildSaveRequest({ venueId: venue.id, lat: 1, lng: 1 }), host);
     expect(await readEvent(host)).toMatchObject({ venueText: venue.name, lat: venue.lat });
+  });
+
+  it.each(['', '-20270120'])('refuses an imported event id with the suffix %j', async (suffix) => {
+    const eventId = getEventIdPrefix('stanford', 'record-key') + suffix;
+    const promise = saveEvent(buildSaveRequest({ eventId }), host);
+    await expect(promise).rejects.toMatchObject({ code: 'invalidRequest' });
   });
 
   it('refuses an unknown venueId', async () => {

@@ -29,6 +29,8 @@ import { getShareUrl } from './share-config';
 export const SAVE_RATE_LIMIT: RateLimit = { name: 'saveEvent', maxCount: 40, windowMs: HOUR_MS };
 const SHARE_SLUG_BYTE_COUNT = 12;
 const FIRST_REVISION = 1;
+/** Imported ids are predictable, and a member's event under one would make its import fail. */
+const IMPORTED_ID_PATTERN = /-[0-9a-f]{16}(-|$)/;
 
 type VenueFields = Pick<EventDetails, 'venueId' | 'venueText' | 'lat' | 'lng'>;
 
@@ -50,6 +52,9 @@ async function createEvent(
   eventId: string,
   details: EventDetails,
 ): Promise<CampusEvent> {
+  if (IMPORTED_ID_PATTERN.test(eventId)) {
+    throw new AppError('invalidRequest', `eventId ${eventId} is reserved for imported events`);
+  }
   assertDetailsApplicable(details, null, context.now);
   if (details.clubId !== null) await getAdministeredClub(context, details.clubId);
   const shareSlug = randomBytes(SHARE_SLUG_BYTE_COUNT).toString('hex');
