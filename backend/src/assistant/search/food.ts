@@ -7,7 +7,7 @@ import * as words from '../vocabulary/food-words';
 import { getEventText } from './event-text';
 
 /** Splits at sentence ends, but not inside "11:45 a.m.", "$4.50" or "Dr. J. Smith". */
-const CLAUSE_SEPARATOR = /(?<![ap]\.m|\b[A-Z]|\bDr|\bProf)\.(?=\s|$)|[!?;\n|()]|, but /;
+const CLAUSE_SEPARATOR = /\.(?=\s|$)(?<!(?:[ap]\.m|\b[A-Z]|\bDr|\bProf)\.)|[!?;\n|()]|, but /;
 const MAX_LEAD_LENGTH = 50;
 const PRICE_PATTERN = /\$\s?[1-9]|\b\d+ (?:dollars|bucks)\b/;
 const PRIZE_PATTERN =
