@@ -20,7 +20,7 @@ export const BUILD_OPTIONS: BuildOptions = {
   logLevel: 'warning',
 };
 
-/** Writes a deployable directory: the bundle, a manifest without workspaces, and `.env` files. */
+/** Writes a deployable directory: the bundle, a manifest without workspaces, and `.env.<project>` files. */
 export async function buildFunctions(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await mkdir(OUTPUT_DIRECTORY);
@@ -32,8 +32,9 @@ export async function buildFunctions(): Promise<void> {
   const manifest = { name: 'quadhop-functions', private: true, main: 'index.js', dependencies };
   await writeFile(path.join(OUTPUT_DIRECTORY, 'package.json'), JSON.stringify(manifest, null, 2));
 
+  // A plain `.env` is left out, because the emulator would load its production values.
   for (const fileName of await readdir(BACKEND_DIRECTORY)) {
-    if (!fileName.startsWith('.env') || fileName === '.env.example') continue;
+    if (!fileName.startsWith('.env.') || fileName === '.env.example') continue;
     await copyFile(path.join(BACKEND_DIRECTORY, fileName), path.join(OUTPUT_DIRECTORY, fileName));
   }
 }

@@ -9,6 +9,7 @@ import type {
   Observer,
   Unsubscribe,
 } from '../services/database';
+import { assertQueryIsIndexed } from './query-indexes';
 
 type StoredDocument = { id: string } & Record<string, unknown>;
 
@@ -73,6 +74,7 @@ export class FakeDatabase implements Database {
   }
 
   subscribeToQuery<T>(query: CollectionQuery<T>, observer: Observer<T[]>): Unsubscribe {
+    assertQueryIsIndexed(query);
     return this.addListener(query.collection, observer, () => this.runQuery(query));
   }
 
@@ -85,6 +87,7 @@ export class FakeDatabase implements Database {
   }
 
   async getDocuments<T>(query: CollectionQuery<T>): Promise<T[]> {
+    assertQueryIsIndexed(query);
     return this.runQuery(query);
   }
 
