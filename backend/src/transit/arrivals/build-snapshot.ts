@@ -89,6 +89,7 @@ function listStopAlerts(
   { operatorId, timetable, nowMs }: OperatorView,
   stops: StopDepartures[],
 ): WireAlert[] {
+  if (timetable.alerts.length === 0) return [];
   const alertsById = new Map<string, WireAlert>();
   for (const { stopId, departures } of stops) {
     const boardingPoints = timetable.index.boardingPointsByStopId.get(stopId) ?? [];

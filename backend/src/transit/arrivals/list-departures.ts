@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@quadhop/domain/time/durations';
 
 import type { Pattern, Trip } from '../schedule/schedule';
-import type { ServiceDay } from '../schedule/service-calendar';
+import type { BoardingPoint } from '../schedule/schedule-index';
+import { listActiveTrips, type ServiceDay } from '../schedule/service-calendar';
 import { findUpdatedRun, type Departure, type Timetable } from './timetable';
 import { getScheduledEstimate, getStartMs, type TripRun } from './trip-run';
 
@@ -14,12 +15,18 @@ export interface TimeRange {
   endMs: number;
 }
 
-function isScheduledIn(range: TimeRange, trip: Trip, day: ServiceDay, stopIndex: number): boolean {
-  const seconds = trip.startSeconds + (trip.departureOffsets[stopIndex] ?? NaN);
-  const departureMs = day.startMs + seconds * SECOND_MS;
-  return (
-    departureMs >= range.startMs && departureMs <= range.endMs && day.serviceIds.has(trip.serviceId)
-  );
+function listScheduledTrips(
+  { pattern, stopIndex }: BoardingPoint,
+  day: ServiceDay,
+  range: TimeRange,
+): Trip[] {
+  const minSeconds = (range.startMs - day.startMs) / SECOND_MS;
+  const maxSeconds = (range.endMs - day.startMs) / SECOND_MS;
+  return listActiveTrips(day, pattern).filter(({ startSeconds, departureOffsets }) => {
+    if (startSeconds > maxSeconds) return false;
+    const seconds = startSeconds + (departureOffsets[stopIndex] ?? NaN);
+    return seconds >= minSeconds && seconds <= maxSeconds;
+  });
 }
 
 /** An unmatched vehicle may be serving any started trip of its route, and is listed already. */
@@ -40,10 +47,10 @@ export function listDepartures(
     ({ estimate }) => estimate.departureMs >= range.startMs && estimate.departureMs <= range.endMs,
   );
   for (const day of index.calendar.listDays(range.startMs, range.endMs)) {
-    for (const { pattern, stopIndex } of index.boardingPointsByStopId.get(stopId) ?? []) {
-      for (const trip of pattern.trips) {
-        if (!isScheduledIn(range, trip, day, stopIndex) || findUpdatedRun(timetable, trip, day))
-          continue;
+    for (const point of index.boardingPointsByStopId.get(stopId) ?? []) {
+      const { pattern, stopIndex } = point;
+      for (const trip of listScheduledTrips(point, day, range)) {
+        if (findUpdatedRun(timetable, trip, day)) continue;
         const run = { pattern, trip, day, realtime: null };
         if (isPossibleDuplicate(timetable, run)) continue;
         departures.push({ run, stopIndex, estimate: getScheduledEstimate(run, stopIndex) });
@@ -95,9 +102,7 @@ function isLastScheduledTrip(
     ?.some(
       (point) =>
         isSameDirection(point.pattern, run.pattern) &&
-        days.some((day) =>
-          point.pattern.trips.some((trip) => isScheduledIn(range, trip, day, point.stopIndex)),
-        ),
+        days.some((day) => listScheduledTrips(point, day, range).length > 0),
     );
 }
 

@@ -2,7 +2,7 @@ import { getInstant, getWeekday, type LocalDate } from '@quadhop/domain/time/cam
 import { DAY_MS, HOUR_MS, SECOND_MS } from '@quadhop/domain/time/durations';
 
 import { getOrCreate } from '../collections';
-import type { Schedule, Service } from './schedule';
+import type { Pattern, Schedule, Service, Trip } from './schedule';
 
 const NOON_MINUTE_OF_DAY = 12 * 60;
 const MAX_ZONE_OFFSET_MS = 14 * HOUR_MS;
@@ -12,6 +12,14 @@ export interface ServiceDay {
   /** Local noon minus 12 hours, which is not midnight on a daylight-saving change date. */
   startMs: number;
   serviceIds: Set<string>;
+  /** Filled on demand by `listActiveTrips`. */
+  activeTripsByPattern: Map<Pattern, Trip[]>;
+}
+
+export function listActiveTrips(day: ServiceDay, pattern: Pattern): Trip[] {
+  return getOrCreate(day.activeTripsByPattern, pattern, () =>
+    pattern.trips.filter((trip) => day.serviceIds.has(trip.serviceId)),
+  );
 }
 
 function isServiceActive(service: Service, date: LocalDate): boolean {
@@ -82,6 +90,7 @@ export class ServiceCalendar {
         date,
         startMs: getInstant(date, NOON_MINUTE_OF_DAY, timeZone).getTime() - 12 * HOUR_MS,
         serviceIds: new Set(activeServices.map((service) => service.id)),
+        activeTripsByPattern: new Map(),
       };
     });
   }
