@@ -43,6 +43,15 @@ async function seedPass(eventId: string, overrides: Partial<Pass> = {}): Promise
   return formatPassCode({ eventId, token });
 }
 
+async function seedUsedPasses(eventId: string, passCount: number): Promise<void> {
+  const batch = db.batch();
+  for (let index = 0; index < passCount; index += 1) {
+    const { id, ...data } = buildPass({ eventId, userId: `guest-${index}`, status: 'used' });
+    batch.set(db.doc(`passes/${id}`), data);
+  }
+  await batch.commit();
+}
+
 test('pass: active, used and revoked', async ({ page, createTemporaryEvent }) => {
   const event = await createTemporaryEvent({ capacity: 120, rsvpCount: 108 });
   const uid = await openAsGuest(page, event);
@@ -123,7 +132,7 @@ test('scanner: every result', async ({ page, createTemporaryEvent }) => {
   const host = await createMember();
   const event = await createTemporaryEvent({ hostId: host.id, rsvpCount: 108 });
   const usedPass = { status: 'used', usedAt: new Date() } as const;
-  await Promise.all(Array.from({ length: 45 }, () => seedPass(event.id, usedPass)));
+  await seedUsedPasses(event.id, 45);
   const codesByName = {
     'already-used': { code: await seedPass(event.id, usedPass), text: 'Already used' },
     'wrong-event': { code: await seedPass(createUniqueId('event')), text: 'Wrong event' },

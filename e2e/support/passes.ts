@@ -1,7 +1,7 @@
 import { FAKE_STORAGE_KEYS } from '@quadhop/dev/fakes/passes/storage-keys';
 import { expect, type Locator, type Page } from '@playwright/test';
-import jsQR from 'jsqr';
-import { PNG } from 'pngjs';
+
+import { decodeQrCode } from './qr-code';
 
 export function getPassQrCode(page: Page): Locator {
   return page.getByRole('img', { name: 'Pass QR code' });
@@ -12,12 +12,8 @@ export function getPassStatusBadge(page: Page, label: 'Active' | 'Used' | 'Revok
 }
 
 /** Decodes the pixels of the QR code that the Pass screen draws. */
-export async function readPassCode(page: Page): Promise<string> {
-  const { data, width, height } = PNG.sync.read(await getPassQrCode(page).screenshot());
-  const qrCode = jsQR(new Uint8ClampedArray(data), width, height);
-  if (!qrCode)
-    throw new Error(`the ${width}×${height} image of the pass holds no readable QR code`);
-  return qrCode.data;
+export function readPassCode(page: Page): Promise<string> {
+  return decodeQrCode(getPassQrCode(page));
 }
 
 /** RSVPs on the open event detail, and returns the text of the pass's QR code. */

@@ -11,11 +11,10 @@ import {
 import { SECOND_MS } from '@quadhop/domain/time/durations';
 import { createStore } from 'zustand';
 
-import { rejectAfterTimeout } from '../services/reject-after-timeout';
 import type { Services } from '../services/services';
 import { useDeviceStore } from './device-store';
 
-/** A queue cannot wait as long as other calls do. The retry reuses the `scanId`. */
+/** After this, other codes are read again. A late response is still shown if none was. */
 export const SCAN_TIMEOUT_MS = 10 * SECOND_MS;
 
 /** A result is cleared soon after its code leaves the view, so it cannot admit the next guest. */
@@ -29,6 +28,11 @@ export interface ScannerState {
   scan: ScanOutcome | 'checking' | null;
   validScanCount: number;
 }
+
+const TIMEOUT_OUTCOME: ScanOutcome = {
+  status: 'failed',
+  error: new AppError('unreachable', `scanPass did not respond within ${SCAN_TIMEOUT_MS} ms`),
+};
 
 const HAPTIC_BY_STATUS = {
   valid: 'success',
@@ -47,7 +51,8 @@ export class PassScanner {
   }));
   private sightings: CodeSightings = new Map();
   private currentCode = '';
-  /** By token: the `scanId` of a request that the server may have applied without answering. */
+  private attemptCount = 0;
+  /** By code: the `scanId` of a request that the server may have applied, with no result shown. */
   private readonly unansweredScanIds = new Map<string, string>();
   private resultTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
@@ -67,19 +72,19 @@ export class PassScanner {
   }
 
   private async scanCode(code: string): Promise<void> {
+    this.attemptCount += 1;
+    const attemptNumber = this.attemptCount;
     this.currentCode = code;
     this.state.setState({ scan: 'checking' });
     this.extendSighting(code);
-    const scan = await this.getOutcome(code).catch((error: unknown): ScanOutcome => ({
+
+    const timeoutId = setTimeout(() => this.showOutcome(TIMEOUT_OUTCOME), SCAN_TIMEOUT_MS);
+    const outcome = await this.getOutcome(code).catch((error: unknown): ScanOutcome => ({
       status: 'failed',
       error,
     }));
-    this.state.setState(({ validScanCount }) => ({
-      scan,
-      validScanCount: validScanCount + (scan.status === 'valid' ? 1 : 0),
-    }));
-    this.services.system.playHaptic(HAPTIC_BY_STATUS[scan.status]);
-    this.extendSighting(code);
+    clearTimeout(timeoutId);
+    if (attemptNumber === this.attemptCount) this.showOutcome(outcome);
   }
 
   private async getOutcome(code: string): Promise<ScanOutcome> {
@@ -88,14 +93,19 @@ export class PassScanner {
     if (!useDeviceStore.getState().isOnline) {
       throw new AppError('offline', 'scanPass needs a connection');
     }
-    const scanId = this.unansweredScanIds.get(token) ?? this.services.system.createId();
-    this.unansweredScanIds.set(token, scanId);
-    const response = await rejectAfterTimeout(
-      this.services.functions.call(scanPassContract, { eventId: this.eventId, token, scanId }),
-      SCAN_TIMEOUT_MS,
-    );
-    this.unansweredScanIds.delete(token);
-    return response;
+    const scanId = this.unansweredScanIds.get(code) ?? this.services.system.createId();
+    this.unansweredScanIds.set(code, scanId);
+    return this.services.functions.call(scanPassContract, { eventId: this.eventId, token, scanId });
+  }
+
+  private showOutcome(outcome: ScanOutcome): void {
+    if (outcome.status !== 'failed') this.unansweredScanIds.delete(this.currentCode);
+    this.state.setState(({ validScanCount }) => ({
+      scan: outcome,
+      validScanCount: validScanCount + (outcome.status === 'valid' ? 1 : 0),
+    }));
+    this.services.system.playHaptic(HAPTIC_BY_STATUS[outcome.status]);
+    this.extendSighting(this.currentCode);
   }
 
   private extendSighting(code: string): void {

@@ -1,7 +1,6 @@
-import { AppError } from '@quadhop/domain/errors/app-error';
-import { isHostOrCoHost, type CampusEvent } from '@quadhop/domain/events/event';
+import type { CampusEvent } from '@quadhop/domain/events/event';
 
-import { getEventRecord } from '../events/event-access';
+import { assertHostOrCoHost, getEventRecord } from '../events/event-access';
 import type { MemberContext } from '../platform/context';
 
 /** Returns the event, or refuses unless the caller is its host or a co-host. */
@@ -10,8 +9,6 @@ export async function readHostedEvent(
   eventId: string,
 ): Promise<CampusEvent> {
   const { event } = await getEventRecord(context, eventId);
-  if (!isHostOrCoHost(event, context.uid)) {
-    throw new AppError('notEventHost', `the caller is not a host or co-host of event ${eventId}`);
-  }
+  assertHostOrCoHost(event, context.uid);
   return event;
 }

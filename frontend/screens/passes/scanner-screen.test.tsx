@@ -138,12 +138,38 @@ describe('failures', () => {
     expect(getScanIds()[2]).toBe(getScanIds()[0]);
   });
 
-  it('stops waiting for a response at the timeout', async () => {
-    const { functions, showCode } = await renderScanner();
-    functions.setHandler(scanPassContract, () => new Promise(() => undefined));
-    await showCode(FIRST_CODE);
+  async function renderTimedOutScan() {
+    const scanner = await renderScanner();
+    let resolveResponse;
+    scanner.functions.setHandler(
+      scanPassContract,
+      () => new Promise((resolve) => (resolveResponse = resolve)),
+    );
+    await scanner.showCode(FIRST_CODE);
     await advanceTime(SCAN_TIMEOUT_MS);
+    const resolveFirstResponse = resolveResponse;
+    return {
+      ...scanner,
+      respondLate: () => act(async () => resolveFirstResponse({ status: 'valid' })),
+    };
+  }
+
+  it('shows Not checked at the timeout', async () => {
+    await renderTimedOutScan();
     expect(screen.getByText('Not checked')).toBeOnTheScreen();
+  });
+
+  it('shows a late response when no other code was read', async () => {
+    const { respondLate } = await renderTimedOutScan();
+    await respondLate();
+    expect(screen.getByText('Valid')).toBeOnTheScreen();
+  });
+
+  it('never shows a late Valid for the next guest', async () => {
+    const { respondLate, showCode } = await renderTimedOutScan();
+    await showCode(SECOND_CODE);
+    await respondLate();
+    expect(screen.queryByText('Valid')).toBeNull();
   });
 
   it('checks nothing offline', async () => {
