@@ -4,9 +4,8 @@ import {
   getTransitSnapshotContract,
   getTripStopTimesContract,
 } from '@quadhop/domain/transit/contracts';
-import type { CallableOptions } from 'firebase-functions/https';
 
-import { defineMemberCallable } from '../platform/callable';
+import { defineMemberCallable, type FunctionOptions } from '../platform/callable';
 import { defineScheduledJob } from '../platform/scheduled';
 import { findDirectRides as handleFindDirectRides } from './find-direct-rides';
 import { getTransitNetwork as handleGetTransitNetwork } from './get-transit-network';
@@ -15,7 +14,7 @@ import { getTripStopTimes as handleGetTripStopTimes } from './get-trip-stop-time
 import { assertNoImportFailed, importSchedules as runImport } from './schedule/import-schedules';
 import { TRANSIT_SECRETS } from './sources';
 
-const OPTIONS: CallableOptions = { memory: '512MiB', secrets: TRANSIT_SECRETS };
+const OPTIONS: FunctionOptions = { isCompressed: true, memory: '512MiB', secrets: TRANSIT_SECRETS };
 
 export const getTransitNetwork = defineMemberCallable(
   getTransitNetworkContract,
