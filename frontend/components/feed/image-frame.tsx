@@ -30,6 +30,7 @@ export function ImageFrame({ uri, label, children }: ImageFrameProps): ReactElem
         accessibilityLabel=""
         contentFit="cover"
         blurRadius={BACKDROP_BLUR_RADIUS}
+        style={[StyleSheet.absoluteFill, styles.backdrop]}
       />
       <Image {...imageProps} accessibilityLabel={label} contentFit="contain" />
       {children}
@@ -46,4 +47,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.input,
     backgroundColor: colors.skeleton,
   },
+  // A blur fades at its edges, so they are moved outside the frame.
+  backdrop: { transform: [{ scale: 1.4 }] },
 }));
