@@ -119,6 +119,12 @@ describe('editing an event', () => {
     expect(await readEvent(host)).toEqual(event);
   });
 
+  it('keeps a known venue that is no longer listed', async () => {
+    await storeDocument(host, 'events', buildEvent({ venueId: 'removed', venueText: 'Old Hall' }));
+    await saveEvent({ ...edit, venueId: 'removed' }, host);
+    expect(await readEvent(host)).toMatchObject({ title: edit.title, venueText: 'Old Hall' });
+  });
+
   it('does not recreate a deleted event', async () => {
     await expect(saveEvent(edit, host)).rejects.toMatchObject({ code: 'eventNotFound' });
   });

@@ -34,10 +34,25 @@ const IMPORTED_ID_PATTERN = /-[0-9a-f]{16}(-|$)/;
 
 type VenueFields = Pick<EventDetails, 'venueId' | 'venueText' | 'lat' | 'lng'>;
 
-/** A known venue's name and coordinates come from its document, never from the request. */
-async function resolveVenue({ db }: MemberContext, details: EventDetails): Promise<VenueFields> {
+/**
+ * A known venue's name and coordinates come from its document, never from the request. An edit
+ * that keeps the venue keeps them too, even when the venue has since been changed or removed.
+ */
+async function resolveVenue(
+  { db }: MemberContext,
+  details: EventDetails,
+  storedEvent: CampusEvent | undefined,
+): Promise<VenueFields> {
   const { venueId, venueText, lat, lng } = details;
   if (venueId === null) return { venueId, venueText: venueText || null, lat, lng };
+  if (venueId === storedEvent?.venueId) {
+    return {
+      venueId,
+      venueText: storedEvent.venueText,
+      lat: storedEvent.lat,
+      lng: storedEvent.lng,
+    };
+  }
   const venue = parseDocument(venueSchema, await db.doc(`venues/${venueId}`).get());
   if (!venue) throw new AppError('venueNotFound', `venue ${venueId} does not exist`);
   return { venueId, venueText: venue.name, lat: venue.lat, lng: venue.lng };
@@ -127,9 +142,10 @@ export async function saveEvent(
   context: MemberContext,
 ): Promise<ResponseInput<typeof saveEventContract>> {
   await consumeRateLimit(context, SAVE_RATE_LIMIT, context.uid);
-  const details = { ...requestedDetails, ...(await resolveVenue(context, requestedDetails)) };
   const event = await retryOnConflict(async () => {
     const record = await findEventRecord(context, eventId);
+    const venue = await resolveVenue(context, requestedDetails, record?.event);
+    const details = { ...requestedDetails, ...venue };
     // Without a revision, the request repeats a creation, whose content the host may have corrected.
     if (record) return updateEvent(context, record, details, expectedRevision || FIRST_REVISION);
     if (expectedRevision) throw new AppError('eventNotFound', `event ${eventId} was deleted`);

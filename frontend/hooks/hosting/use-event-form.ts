@@ -110,6 +110,7 @@ export function useEventForm(
   );
 
   async function submit(): Promise<boolean> {
+    if (flyerUpload.isUploading) return false;
     const hasFailedUpload = flyerUpload.pendingUri !== null;
     setIsSubmitted(true);
     setRefusalErrors(hasFailedUpload ? { form: FAILED_UPLOAD_MESSAGE } : {});
