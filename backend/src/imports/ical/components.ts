@@ -1,4 +1,4 @@
-const CONTENT_LINE_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|[^":;])*)*):(.*)$/;
+const PROPERTY_PREFIX_PATTERN = /^([\w-]+)((?:;(?:"[^"]*"|[^":;])*)*):/;
 const TZID_PARAMETER_PATTERN = /;TZID=(?:"([^"]*)"|([^;]*))/i;
 
 export interface Property {
@@ -28,9 +28,12 @@ export function getValue(component: EventComponent, name: string): string {
 
 /** Returns the value of a TEXT property without its escapes. */
 export function getText(component: EventComponent, name: string): string {
-  return getValue(component, name).replace(/\\([\\,;nN])/g, (_escape, character: string) =>
-    character.toLowerCase() === 'n' ? '\n' : character,
-  );
+  const value = getValue(component, name);
+  if (!value.includes('\\')) return value;
+  return value
+    .split('\\\\')
+    .map((part) => part.replace(/\\n/gi, '\n').replace(/\\(?=[,;])/g, ''))
+    .join('\\');
 }
 
 export function getTzid(property: Property): string | undefined {
@@ -55,10 +58,12 @@ function getBlocks(text: string, name: string): string[] {
 function getEventComponent(block: string): EventComponent {
   const properties: Property[] = [];
   let depth = 0;
-  for (const line of block.split(/[\r\n]+/)) {
-    const [, rawName = '', parameters = '', rawValue = ''] = CONTENT_LINE_PATTERN.exec(line) ?? [];
-    const name = rawName.toUpperCase();
-    const value = rawValue.trim();
+  for (const line of block.split('\n')) {
+    const match = PROPERTY_PREFIX_PATTERN.exec(line);
+    if (!match) continue;
+    const name = (match[1] ?? '').toUpperCase();
+    const parameters = match[2] ?? '';
+    const value = line.slice(match[0].length).trim();
     if (name === 'BEGIN') depth += 1;
     else if (name === 'END') depth -= 1;
     else if (depth === 0 && value !== '') properties.push({ name, parameters, value });

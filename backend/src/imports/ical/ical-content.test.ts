@@ -14,6 +14,10 @@ describe('text', () => {
     expect(event?.description).toBe('Tea, cake\nand more');
   });
 
+  test('reads an escaped backslash before "n" as text', () => {
+    expect(previewVevent({ DESCRIPTION: 'C:\\\\notes' })?.description).toBe('C:\\notes');
+  });
+
   test('keeps a title that holds a Unicode line separator', () => {
     expect(previewVevent({ SUMMARY: 'Salt\u2028and Silver' })?.title).toBe('Salt and Silver');
   });

@@ -14,6 +14,7 @@ const INVISIBLE_PATTERN = /[\0-\x08\x0e-\x1f\x7f\xad\u200b\u202a-\u202e\u2066-\u
 const IRREGULAR_SPACE_PATTERN = /[^\S\n]{2,}|[^\S\n ]/g;
 
 function removeTags(html: string): string {
+  if (!html.includes('<')) return html;
   return html
     .replace(HIDDEN_ELEMENT_PATTERN, '')
     .replace(LINE_BREAK_TAG_PATTERN, '\n')
