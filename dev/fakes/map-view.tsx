@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from '
 
 import { LeafletBaseMap } from './map/leaflet-base-map';
 import { LeafletMarker, LeafletPolyline, LeafletUserLocation } from './map/leaflet-features';
+import { useDragCancelsClick } from './map/use-drag-cancels-click';
 
 /** Leaflet's own style sheet refers to image files, which Metro cannot bundle from CSS. */
 const LEAFLET_CSS = `
@@ -58,6 +59,7 @@ export function FakeMapView({
 }: MapViewProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
+  useDragCancelsClick();
 
   const moveCamera = useEffectEvent((target: L.Map, canAnimate: boolean) =>
     showRegion(target, camera, padding, canAnimate && !isReducedMotion),

@@ -69,6 +69,18 @@ test.describe('with the sample feeds', FEEDS_LOCK, () => {
     await expect(getVehicleMarkers(page).first()).toBeAttached();
   });
 
+  test('vehicles move along a selected route, with animations on', async ({ page }) => {
+    await page.emulateMedia({ reducedMotion: 'no-preference' });
+    await openMap(page);
+    await openSearchResult(page, 'line x', /^Line X/);
+    const vehicle = getVehicleMarkers(page).first();
+    await expect(getSheet(page).getByRole('button', { name: /Nearest stop/ })).not.toHaveCount(0);
+
+    const initialBox = await vehicle.boundingBox();
+
+    await expect.poll(() => vehicle.boundingBox()).not.toEqual(initialBox);
+  });
+
   test('a departure opens its upcoming stops', async ({ page }) => {
     await openMap(page);
     await openSearchResult(page, 'the oval', /^The Oval, Marguerite/);
