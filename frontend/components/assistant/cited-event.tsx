@@ -1,3 +1,4 @@
+import type { CampusEvent } from '@quadhop/domain/events/event';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -18,8 +19,8 @@ interface CitedEventProps {
   reason: string | undefined;
 }
 
-function getUrlHost(url: string): string {
-  return url.split('/')[2] ?? url;
+function describeSource({ sourceType, sourceUrl }: CampusEvent): string {
+  return sourceType === 'user' ? 'Posted on Quadhop' : `From ${sourceUrl.split('/')[2]}`;
 }
 
 /** Shows the event as it is now, so that an old reply reflects a later change or cancellation. */
@@ -47,7 +48,7 @@ export function CitedEvent({ eventId, reason }: CitedEventProps): ReactElement {
   const footer = (
     <View style={styles.footer}>
       <AppText variant="footnote" color="textSecondary" style={styles.reason}>
-        {reason ?? getUrlHost(event.sourceUrl)}
+        {reason ?? describeSource(event)}
       </AppText>
       <Touchable
         role="link"

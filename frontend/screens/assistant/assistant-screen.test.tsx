@@ -10,6 +10,7 @@ import { buildEvent, buildUser } from '@quadhop/domain/testing/builders';
 import { HOUR_MS } from '@quadhop/domain/time/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { pressButton } from '../../testing/press-button';
 import { advanceTime, renderApp } from '../../testing/render-app';
 import {
   createTestServices,
@@ -36,12 +37,6 @@ async function renderAssistant(options: TestServiceOptions = {}): Promise<TestSe
   services.functions.setHandler(askAssistantContract, () => ANSWER);
   await renderApp(services, { tab: 'Assistant' });
   return services;
-}
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(0);
-  await advanceTime(0);
 }
 
 async function sendMessage(message = 'jazz'): Promise<void> {

@@ -55,7 +55,10 @@ export function correctSpelling(text: string, getNames: () => string[]): string 
   return text.replace(/\b[a-z]+\b/g, (word) => {
     const forms = [word, singularize(word)];
     const isKnown = forms.some((form) => ENGLISH_WORDS.has(form) || VOCABULARY_INDEX.has(form));
-    if (isKnown || word.length < MIN_CORRECTED_LENGTH) return word;
+    if (isKnown) return word;
+    const unstretchedWord = word.replace(/(.)\1$/, '$1');
+    if (VOCABULARY_INDEX.has(unstretchedWord)) return unstretchedWord;
+    if (word.length < MIN_CORRECTED_LENGTH) return word;
 
     nameIndex ??= createRankIndex(getNames().flatMap(splitWords));
     const indexes = [nameIndex, VOCABULARY_INDEX];

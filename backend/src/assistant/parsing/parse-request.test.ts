@@ -58,6 +58,9 @@ describe('subjects', () => {
     ['free pizza', 'free pizza'],
     ['events for film aficionados', 'films'],
     ['want to learn about investing', 'finance'],
+    ['need mates to study with', 'study sessions'],
+    ['chess, is there a class', 'chess classes'],
+    ['yooo musiccc', 'music'],
     ['free lunch', 'free lunch'],
     ['free concerts', 'free music'],
     ['im free tomorrow, any music?', 'music tomorrow'],
@@ -91,6 +94,8 @@ describe('negation', () => {
   it.each([
     ['anything but sports', 'events, leaving out sports'],
     ['no parties or talks', 'events, leaving out parties or talks'],
+    ['i cant sit through a lecture', 'events, leaving out talks'],
+    ['go out tonight, but no parties', 'events tonight, leaving out parties'],
     ['no parties just music', 'music, leaving out parties'],
     ['non-classical music', 'music, leaving out classical music'],
     ['music but not on sunday', 'music, leaving out anything on Sun, Jan 17'],

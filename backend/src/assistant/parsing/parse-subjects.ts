@@ -21,6 +21,7 @@ const INTRODUCERS = new Set(parsePhrases(TOPIC_INTRODUCERS));
 const FOODS = new Set(parsePhrases(`${DISHES}, ${DRINKS}`).map(singularize));
 const CONJUNCTIONS = new Set(['or', 'and', 'nor', ',']);
 const NEGATION_BOUNDARIES = new Set(['but', 'just', 'only', 'so', 'whats', 'what', ',']);
+const BROWSE_WORDS = new Set(['anything', 'something', 'whats', 'what', 'events', 'stuff']);
 const FIRST_PERSON_WORDS = new Set(['i', 'im', 'ive', 'my', 'we', 'our', 'so']);
 
 type Token =
@@ -68,6 +69,10 @@ function tokenize(text: string): Token[] {
   return tokens;
 }
 
+function isCertainTerm(token: Token): boolean {
+  return token.type === 'term' && token.isCertain;
+}
+
 function isSpecificTopic(term: Term): boolean {
   return term.kind === 'topic' && !isVibeTerm(term) && !isFormatTopic(term.value);
 }
@@ -85,20 +90,30 @@ function isKeywordRequired(tokens: Token[], index: number): boolean {
   // In "events for film buffs", the topic already says what is wanted.
   if (tokens.some((token) => token.type === 'term' && isSpecificTopic(token.term))) return false;
 
-  const hasCertainTerm = tokens.some((token) => token.type === 'term' && token.isCertain);
+  const firstCertainIndex = tokens.findIndex(isCertainTerm);
+  const hasCertainTerm = firstCertainIndex !== -1;
+  const isModifier = /^(?:related|themed|based|focused|style)$/.test(tokens[index + 1]?.text ?? '');
+  // In "need homies to study with", the words that lead up to the subject are conversation.
+  if (index < firstCertainIndex && !isModifier) return false;
   const isAboutMember = precedingWords.some((word) => FIRST_PERSON_WORDS.has(word));
   const isOwnClause = tokens.slice(index + 1).some(({ text }) => text === ',');
-  return !(isAboutMember && (hasCertainTerm || isOwnClause));
+  const isBrowseLater = tokens.slice(index + 1).some(({ text }) => BROWSE_WORDS.has(text));
+  return !(isAboutMember && (hasCertainTerm || isOwnClause || isBrowseLater));
 }
 
 /** Returns the tokens that a negation covers: the next run of terms, with its conjunctions. */
 function findNegatedTokens(tokens: Token[], negationIndex: number): Token[] {
   const followingTokens = tokens.slice(negationIndex + 1);
-  const startIndex = followingTokens.findIndex(
-    (token) => token.type === 'term' || NEGATION_BOUNDARIES.has(token.text),
-  );
-  const firstToken = followingTokens[startIndex];
-  if (firstToken?.type !== 'term' || startIndex > MAX_NEGATION_DISTANCE) return [];
+  const boundaryIndex = followingTokens.findIndex(({ text }) => NEGATION_BOUNDARIES.has(text));
+  const scope = followingTokens
+    .slice(0, boundaryIndex === -1 ? undefined : boundaryIndex)
+    .slice(0, MAX_NEGATION_DISTANCE + 1);
+  // In "can't sit through a lecture", the everyday word is not what is negated.
+  const isSignificant = (token: Token): boolean =>
+    isCertainTerm(token) || (token.type === 'term' && !COMMON_WORDS.has(token.text));
+  const firstToken = scope.find(isSignificant) ?? scope.find((token) => token.type === 'term');
+  if (!firstToken) return [];
+  const startIndex = followingTokens.indexOf(firstToken);
 
   const run = followingTokens.slice(startIndex);
   const isList = run.some(({ text }) => text === 'or' || text === 'nor');
@@ -115,6 +130,13 @@ export function isVibeTerm(term: Term | undefined): boolean {
   return term?.kind === 'topic' && getTopicVibe(term.value) !== undefined;
 }
 
+/** A comma separates like things ("yoga, chess"), but not a topic from its format ("chess, a class"). */
+function isNewSubject(lastTerm: Term, term: Term, conjunction: string | null): boolean {
+  if (conjunction !== ',') return conjunction !== null;
+  const isFormat = (each: Term): boolean => isVibeTerm(each) || isFormatTopic(each.value);
+  return isFormat(lastTerm) === isFormat(term);
+}
+
 /** Splits the terms at each conjunction. In "AI or climate talks", both subjects are talks. */
 function groupSubjects(tokens: Token[]): Subject[] {
   const groups: Subject[] = [[]];
@@ -125,8 +147,8 @@ function groupSubjects(tokens: Token[]): Subject[] {
       continue;
     }
     const lastTerm = groups.at(-1)?.at(-1);
-    const isSameKind = isVibeTerm(lastTerm) === isVibeTerm(token.term);
-    if (lastTerm && conjunction && (conjunction !== ',' || isSameKind)) groups.push([]);
+
+    if (lastTerm && isNewSubject(lastTerm, token.term, conjunction)) groups.push([]);
     groups.at(-1)?.push(token.term);
     conjunction = null;
   }
@@ -165,11 +187,20 @@ export function parseSubjects(text: string): SubjectExtraction {
       !negatedTokens.has(token) &&
       !isKeywordRequired(tokens, index),
   );
+  const excludedSubjects = negatedRuns.flatMap(groupSubjects).slice(0, MAX_LIST_LENGTH);
+  const excludedValues = excludedSubjects
+    .filter((terms) => terms.length === 1)
+    .flat()
+    .map((term) => term.value);
+  const includedTokens = tokens.filter(
+    (token) =>
+      !negatedTokens.has(token) &&
+      !optionalTokens.includes(token) &&
+      !(token.type === 'term' && excludedValues.includes(token.term.value)),
+  );
   return {
-    subjects: groupSubjects(
-      tokens.filter((token) => !negatedTokens.has(token) && !optionalTokens.includes(token)),
-    ),
-    excludedSubjects: negatedRuns.flatMap(groupSubjects).slice(0, MAX_LIST_LENGTH),
+    subjects: groupSubjects(includedTokens),
+    excludedSubjects,
     optionalKeywords: optionalTokens.map((token) => token.text).slice(0, MAX_LIST_LENGTH),
   };
 }

@@ -103,7 +103,7 @@ function describeProgress(events: SearchableEvent[], now: Date): string {
   const count = events.filter((event) => !event.isAllDay && isEventInProgress(event, now)).length;
   if (count === 0) return '';
   if (count === events.length) return count === 1 ? 'It’s on now.' : 'They’re on now.';
-  return count === 1 ? 'One is on now.' : `${count} are on now.`;
+  return count === 1 ? 'One is on now.' : `Of these, ${count} are on now.`;
 }
 
 /** `matches` are ranked, and at least one is at or after `query.offset`. */

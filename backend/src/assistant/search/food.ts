@@ -4,7 +4,7 @@ import { getLocalTime } from '@quadhop/domain/time/campus-time';
 import type { SearchableEvent } from '../assistant-request';
 import { compileList, createListPattern, normalizeText } from '../text';
 import * as words from '../vocabulary/food-words';
-import { getEventText } from './event-text';
+import { getDescription, getEventText } from './event-text';
 
 /** Splits at sentence ends, but not inside "11:45 a.m.", "$4.50" or "Dr. J. Smith". */
 const CLAUSE_SEPARATOR = /\.(?=\s|$)(?<!(?:[ap]\.m|\b[A-Z]|\bDr|\bProf)\.)|[!?;\n|()]|, but /;
@@ -100,8 +100,8 @@ export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolea
   if (!hasFoodWord && event.vibe !== 'food' && !OFFER_PHRASE_PATTERN.test(text)) return null;
 
   const titleClauses = event.title.split(CLAUSE_SEPARATOR);
-  const clauses = [...titleClauses, ...event.description.split(CLAUSE_SEPARATOR)].map((clause) =>
-    clause.trim(),
+  const clauses = [...titleClauses, ...getDescription(event).split(CLAUSE_SEPARATOR)].map(
+    (clause) => clause.trim(),
   );
   // Food that comes with a paid ticket is not free, unless the event says that it is.
   const isPaid =

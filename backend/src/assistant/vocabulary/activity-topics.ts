@@ -167,7 +167,10 @@ export const ACTIVITY_TOPICS: TopicDefinitions = {
     clues: 'succulent, seedling, compost, weeding, houseplant, educational farm',
   }),
   birding: defineActivity('birding, birdwatching, bird watching, bird walk, bird'),
-  dogs: defineActivity('dog, puppy, pup, doggo, canine', { exceptions: 'hot dog, downward dog' }),
+  dogs: defineActivity('dog, puppy, pup, doggo, canine', {
+    clues: 'retriever, labrador, beagle, corgi, terrier, poodle, paws',
+    exceptions: 'hot dog, downward dog',
+  }),
   animals: defineActivity('animal, pet, petting zoo', {
     clues: 'kitten, cat, llama, goat, bunny, alpaca, horse, wildlife',
     includes: ['dogs', 'birding'],

@@ -2,7 +2,8 @@
 
 export const GENERAL_FOODS = `food, meal, snack, refreshment, breakfast, brunch, lunch, luncheon,
   dinner, supper, appetizer, bite, treat, dessert, sweets, buffet, feast, catering, eats, grub,
-  leftovers, hors doeuvres, munchies, ingredient, nibbles, baked goods, samples`;
+  leftovers, hors doeuvres, munchies, ingredient, nibbles, baked goods, samples,
+  takeout, take out, spread, platter, goodies, something to eat`;
 
 export const DISHES = `pizza, slice, taco, burrito, quesadilla, nacho, tamale, empanada, pupusa,
   sandwich, sandwiches, wraps, subs, salad, soup, chili, burger, hot dog, sliders, wings, fries, bbq,
@@ -13,7 +14,8 @@ export const DISHES = `pizza, slice, taco, burrito, quesadilla, nacho, tamale, e
   toast, fruit, cookie, brownie, cake, cupcake, pie, churro, mochi, candy, chocolate, smores,
   ice cream, gelato, sundae, popsicle, froyo, popcorn, chips, pretzel, cheese, charcuterie, bread,
   boba, milk tea, bubble tea, smoothie, acai, challah, latke, chipotle, panda express, in n out,
-  produce, groceries, musubi, bento, paella, scoop`;
+  produce, groceries, musubi, bento, paella, scoop, cones, hot pot, kimchi, tikka, jollof, arepa,
+  pierogi, baklava, macaron, tart, cinnamon roll, mac and cheese, grilled cheese, ribs, brisket`;
 
 /** Free drinks count as free food only for a request that names them. */
 export const DRINKS = `coffee, tea, chai, espresso, latte, matcha, cocoa, cider, lemonade, juice,
@@ -43,7 +45,8 @@ export const OFFER_PREFIXES = `complimentary, we provide, well provide, will pro
   we order, were ordering, no cost, fuel up, picking up the tab,
   footing the bill, stay afterward for, stay after for, volunteers get, attendees get, everyone gets,
   you get, youll get, participants get, receive, there is, theres, so will, cooking up, whipping up,
-  grilling, flipping, scooping, dishing out, is providing, are providing, well order, ordered`;
+  grilling, flipping, scooping, dishing out, is providing, are providing, well order, ordered,
+  ordering, were bringing, were getting, were making, well make, on offer, stocked with, rewarded with`;
 
 /** Says that food is offered without naming a food. */
 export const OFFER_PHRASES = `feed you, feeds you, feed everyone, well feed, feeding everyone, eat for free, eat free,
@@ -75,7 +78,7 @@ export const FOOD_SUBJECT_PHRASES = `policy, policies, debate, debates, economis
   economics, insecurity, food system, food systems, food security, food waste, food bank, food drive,
   food choices, food access, school meal, school meals, school lunch, school lunches, theorem,
   such thing, research on, study of, history of, examines, examine, explores, discusses, argues, diet,
-  nutrition, recipes, shelter, families in need, low income, unhoused, homeless, seniors,
+  nutrition, recipes, shelter, in need, local families, the pantry, pantrys, box up, sort and pack, low income, unhoused, homeless, seniors,
   food for thought, documentary, film about, book about, talk about, lecture on, the science of`;
 
 /** "Gluten-free" and "feel free" do not mean free of charge. */

@@ -6,7 +6,7 @@ export const SHORTHAND: Record<string, string> = {
   today: '2day, tdy, todays',
   night: 'nite, nights',
   'right now':
-    'rn, atm, at the moment, as we speak, currently, right this second, this minute, at this moment, this very moment, this instant, right away, immediately, presently',
+    'rn, atm, at the moment, as we speak, currently, right this second, this minute, at this moment, this very moment, this very minute, this very second, this second, this instant, right away, immediately, presently',
   weekend: 'wknd, wkend, wkd, week end, weekends',
   week: 'wk',
   next: 'nxt',
@@ -36,6 +36,15 @@ export const SHORTHAND: Record<string, string> = {
   whats: 'wats, wuts, whts',
   'what about': 'wbu, hbu, wb, howbout, whatabout',
   with: 'w',
+  people: 'ppl, peeps',
+  'out of': 'outta',
+  through: 'thru',
+  because: 'bc, bcuz, coz',
+  really: 'rly, rlly',
+  some: 'sum',
+  going: 'goin',
+  happening: 'happenin, happning',
+  cant: 'cannot, can not',
   you: 'u',
   are: 'r',
 };
@@ -74,7 +83,12 @@ export const FILLER_WORDS = `a an the this that these those there theres here it
   sorry wait nvm oops mean meant sure fine right now later earlier soon early late date topic subject
   field area world enough few couple several many much such per via throwing throw putting after before
   until between palo alto lover lovers buff buffs nerd nerds enthusiast enthusiasts prep prepping
-  preparing seeking vs versus against wanted tix tickets ticket fellas fam homie homies cmon bruv`;
+  preparing seeking vs versus against wanted tix tickets ticket fellas fam homie homies cmon bruv fellow featuring
+  boredom legit fancy awful terrible lame epic sick dope fire neat lovely chance luck tips advice
+  newbies freshman frosh sophomore junior senior transfer hopefully nearest kindly appreciate solo alone
+  happen wandering stuck exhausted tired sad happy lazy spontaneous random yall itching keen eager
+  through imo imho rip smh istg deadass af asf yk ya yea yup nah meh plss pleeease ima imma finna dunno
+  prob probs prolly def tbf lmk ight aight bet fyi ppl sry ok k kk omfg wtf tf ong frfr hella ur`;
 
 /** Phrases whose words would otherwise be read as a topic, a time, a place or a negation. */
 export const FILLER_PATTERNS = [
@@ -87,6 +101,7 @@ export const FILLER_PATTERNS = [
   /\b(?:after|before|between|out of|done with|finished|finish|skipping|until) (?:my |our |a |the )?(?:class(?:es)?|lectures?|lab|section|work|shift|practice|midterms?|exams?|finals?|psets?|homework|studying|school)\b/,
   /\b(?:class|lecture|lab|section|shift|midterm|exam) (?:ends|gets out|is over|finishes|(?:got|was|is) cancell?ed)\b/,
   /\b(?:i have|ive got|i got|im in) (?:a )?(?:class|lecture|lab|section|work|practice)\b/,
+  /\bcant (?:wait|decide|find|miss|sleep|focus|believe|remember)\b/,
   /\bbreak from \w+\b|\bgood (?:morning|afternoon|evening)\b/,
   /\bmy (?:little |younger |older |best )?(?:sister|brother|cousin|family|partner|crush|grandma|grandparents|wife|husband|roomie)\b/,
   /\blearn (?:more )?(?=about\b)|\btalk(?:ing)? to\b|\b(?:whos|who is|anyone) playing\b/,
@@ -171,7 +186,7 @@ export const PROVIDED_FOOD_REQUESTS = 'provided, provide, provides, providing, i
 /** Starts the exclusion of the terms that follow. */
 export const NEGATIONS = `no, not, nothing, none, never, without, except, excluding, exclude,
   besides, other than, apart from, aside from, instead of, rather than, minus, skip, skipping, avoid,
-  avoiding, isnt, arent, aint, dont, doesnt, wont, hate, dislike, cant stand, sick of, tired of,
+  avoiding, isnt, arent, aint, dont, doesnt, wont, hate, dislike, cant, cant stand, rather not, last thing, had it with, fed up with, zero interest, no more, sick of, tired of,
   enough, done with, im over, leave out, drop the, remove, forget, neither, unrelated to, bored of,
   burnt out on, burned out on, less, fewer, nix`;
 
@@ -205,7 +220,7 @@ export const BROWSE_PATTERN =
 
 /** Asks for anything at all, whatever other everyday words the message has. */
 export const BOREDOM_PATTERN =
-  /\b(?:bored|to do|surprise me|what (?:can|should) (?:i|we) (?:do|go to|attend)|whats (?:happening|going on))\b/;
+  /\b(?:bored|to do|surprise me|what (?:can|should) (?:i|we) (?:do|go|attend|walk|catch|join|see)|whats (?:happening|going on))\b/;
 
 export const SMALL_TALK_PATTERN =
   /^(?:\W|hi|hey|hello|yo|thanks|thank you|thx|ty|ok|okay|cool|nice|great|help|lol)*$/;
@@ -214,7 +229,7 @@ export const SMALL_TALK_PATTERN =
 export const OFF_TOPIC_PATTERN = new RegExp(
   [
     /\b(?:weather|forecast|temperature|going to rain|gonna rain|will it rain|raining)\b/,
-    /\b(?:password|wifi|wi fi|sunet|axess|tuition|transcript|parking permit|laundry|printer|bathroom|restroom)\b/,
+    /\b(?:password|wifi|wi fi|sunet|axess|tuition|transcript|parking permit|laundry|printer|bathroom|restroom|deadline|registrar|enrollment|syllabus|my mail|package|dorm key)\b/,
     /\b(?:caltrain|marguerite|shuttle|samtrans|bart|next (?:bus|train)|uber|flight|directions)\b/,
     /\b(?:what time|when) (?:does|do|is) .*\b(?:close|open)\b(?! (?:mic|house|gym|play))/,
     /^is .*\b(?:open|closed)\b(?! (?:mic|house|gym|play|to))|\b(?:opening|library|dining|gym) hours\b/,
@@ -225,7 +240,7 @@ export const OFF_TOPIC_PATTERN = new RegExp(
     /\b(?:ignore|disregard) (?:\w+ ){0,3}instructions\b|\bsystem prompt\b|\bmake up\b|\binvent\b/,
     /^(?:why|how (?:many|much|late|old|tall|far|long|does))\b(?!.*\b(?:events?|talks?|parties|tickets?)\b)/,
     /^who (?:is|was|were|wrote)\b(?! \w+ing)|\bwhere (?:do|can|should) i (?:park|print|buy)\b/,
-    /\b(?:class|classes|course|courses) (?:to|should i) take\b|\bmajor in\b|\bmy (?:grade|gpa)\b/,
+    /\b(?:class|classes|course|courses) (?:to|should i) take\b|\b(?:drop|add|fail|retake) (?:a|my|the|this) (?:class|course)\b|\bmajor in\b|\bmy (?:grade|gpa)\b/,
     /\b(?:yesterday|last (?:night|week|weekend|month))\b/,
   ]
     .map((pattern) => pattern.source)

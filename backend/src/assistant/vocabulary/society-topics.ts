@@ -62,11 +62,12 @@ export const SOCIETY_TOPICS: TopicDefinitions = {
   ),
   politics: defineField(
     'politics, political, government, public policy, poli sci, polisci, political science',
-    `policy, election, democracy, democratic, voting, voter, congress, senator, senate, ballot,
+    `policy, election, democracy, democratic, voting, voter, congress, senator, us senate, ballot,
       legislation, presidential, polarization, partisan, white house, governor, mayor, civic`,
     {
       requests: 'policy, current events, current affairs',
-      exceptions: 'privacy policy, cancellation policy, refund policy, bag policy',
+      exceptions:
+        'privacy policy, cancellation policy, refund policy, bag policy, student government',
       includes: ['international affairs'],
     },
   ),
