@@ -13,6 +13,8 @@ afterEach(() => vi.unstubAllEnvs());
 describe('times', () => {
   it.each([
     ['anything tmrw morning?', 'events tomorrow in the morning'],
+    ['what has already started', 'events right now'],
+    ['job hunting rn, anything coming up', 'careers'],
     ['whats on rn', 'events right now'],
     ['monday after 8', 'events on Mon, Jan 18 after 8:00 PM'],
     ['monday morning after 8', 'events on Mon, Jan 18 in the morning after 8:00 AM'],
@@ -61,6 +63,7 @@ describe('subjects', () => {
     ['need mates to study with', 'study sessions'],
     ['chess, is there a class', 'chess classes'],
     ['yooo musiccc', 'music'],
+    ['is there a magic show', '“magic” performances'],
     ['free lunch', 'free lunch'],
     ['free concerts', 'free music'],
     ['im free tomorrow, any music?', 'music tomorrow'],

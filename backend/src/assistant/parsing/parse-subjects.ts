@@ -84,15 +84,20 @@ function isKeywordRequired(tokens: Token[], index: number): boolean {
   const lastWords = precedingWords.filter((word) => word !== 'the').slice(-2);
   if (INTRODUCERS.has(lastWords.at(-1) ?? '') || INTRODUCERS.has(lastWords.join(' '))) return true;
   if (lastWords.at(-1) === 'on' && tokens[index - 2]?.type === 'term') return true;
-  if (COMMON_WORDS.has(tokens[index]?.text ?? '')) return false;
-  const neighborWords = [tokens[index - 1]?.text, tokens[index + 1]?.text];
-  if (tokens[index + 1]?.type === 'term' || neighborWords.includes('or')) return true;
+  const nextToken = tokens[index + 1];
+  // An everyday word counts only as the first half of a compound such as "magic show".
+  if (COMMON_WORDS.has(tokens[index]?.text ?? '')) {
+    const isAfterArticle = /^(?:an?|any)$/.test(precedingWords.at(-1) ?? 'a');
+    return isAfterArticle && nextToken?.type === 'term' && isFormatTopic(nextToken.term.value);
+  }
+  const neighborWords = [tokens[index - 1]?.text, nextToken?.text];
+  if (nextToken?.type === 'term' || neighborWords.includes('or')) return true;
   // In "events for film buffs", the topic already says what is wanted.
   if (tokens.some((token) => token.type === 'term' && isSpecificTopic(token.term))) return false;
 
   const firstCertainIndex = tokens.findIndex(isCertainTerm);
   const hasCertainTerm = firstCertainIndex !== -1;
-  const isModifier = /^(?:related|themed|based|focused|style)$/.test(tokens[index + 1]?.text ?? '');
+  const isModifier = /^(?:related|themed|based|focused|style)$/.test(nextToken?.text ?? '');
   // In "need homies to study with", the words that lead up to the subject are conversation.
   if (index < firstCertainIndex && !isModifier) return false;
   const isAboutMember = precedingWords.some((word) => FIRST_PERSON_WORDS.has(word));

@@ -133,7 +133,8 @@ export const ACADEMIC_TOPICS: TopicDefinitions = {
     `carbon, emission, decarbonization, decarbonize, decarbonizing, net zero, greenhouse gas, warming,
       sea level, wildfire, drought, conservation, biodiversity, pollution, recycling, zero waste,
       sustainable, ecosystem, glacier, ice sheet, methane, heat wave, deforestation, renewable,
-      clean energy, solar panel, solar power, wind power, fossil fuel, rising seas, compost`,
+      clean energy, solar panel, solar power, wind power, fossil fuel, rising seas, compost,
+      coral, ecology, ecologist, extinction, endangered, habitat, plastic waste, air quality, flooding`,
     {
       requests: 'environment, eco, eco friendly, save the planet, green energy, enviro',
       exceptions: 'campus climate, political climate, startup ecosystem, innovation ecosystem',

@@ -83,7 +83,8 @@ export const FILLER_WORDS = `a an the this that these those there theres here it
   sorry wait nvm oops mean meant sure fine right now later earlier soon early late date topic subject
   field area world enough few couple several many much such per via throwing throw putting after before
   until between palo alto lover lovers buff buffs nerd nerds enthusiast enthusiasts prep prepping
-  preparing seeking vs versus against wanted tix tickets ticket fellas fam homie homies cmon bruv fellow featuring
+  preparing seeking vs versus against wanted tix tickets ticket fellas fam homie homies cmon bruv girl guy easy
+  short long simple real proper local public free regular weekly whole entire particular specific fellow featuring
   boredom legit fancy awful terrible lame epic sick dope fire neat lovely chance luck tips advice
   newbies freshman frosh sophomore junior senior transfer hopefully nearest kindly appreciate solo alone
   happen wandering stuck exhausted tired sad happy lazy spontaneous random yall itching keen eager
@@ -145,6 +146,11 @@ export const REWRITES: [pattern: RegExp, replacement: string][] = [
     /\b(no|not|non|nothing) (?:too )?(?:academic|school related|schoolwork)\b/,
     'no talks or studying',
   ],
+  [/\bright now\b(?=.*\b(?:coming up|upcoming|soon)\b)/, ''],
+  [
+    /\balready (?:started|begun|going|on|happening|running)\b|\bstill (?:going|running)\b/,
+    'in progress',
+  ],
   [/\bnon (\w+)/, 'not $1 ~'],
   [/\bhalf (?:an )?hour\b/, '30 minutes'],
   [/\bo ?clock\b|(?<=\d) ?ish\b/, ''],
@@ -174,7 +180,8 @@ export const NUMBER_WORDS: Record<string, number> = {
 
 /** Says that the member does not want to pay. */
 export const NO_COST_REQUESTS = `for free, free, complimentary, broke, no money, no cost, no charge,
-  at no cost, cant afford, without paying, without spending, not pay, not paying, dont have to pay,
+  at no cost, cant afford, without paying, without buying, not buy, not buying, not spend, avoid paying,
+  avoid buying, not have to pay, not have to buy, dont want to buy, dont wanna buy, no budget, without spending, not pay, not paying, dont have to pay,
   dont want to pay, dont wanna pay, dont want to spend, dont have money, dont have any money,
   doesnt cost, dont cost, wont cost, costs nothing, zero dollars, 0 dollars, on a budget, cheap,
   on the house, giving out, giving away, handing out, gratis, freeload, mooch, out of swipes,

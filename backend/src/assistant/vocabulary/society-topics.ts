@@ -43,10 +43,14 @@ export const SOCIETY_TOPICS: TopicDefinitions = {
     'economics, econ, economy, economic, economist',
     'inflation, tariff, labor market, monetary, federal reserve, recession, gdp, interest rate, wage',
   ),
+  consulting: defineField(
+    'consulting, consultant',
+    'case interview, mckinsey, bain, bcg, market sizing',
+  ),
   business: defineField(
     'business, mba',
-    'ceo, marketing, consulting, corporate, product management, supply chain, chief executive',
-    { includes: ['startups', 'finance'] },
+    'ceo, marketing, corporate, product management, supply chain, chief executive',
+    { includes: ['startups', 'finance', 'consulting'] },
   ),
   law: defineField(
     'law, legal, lawyer, attorney',
@@ -96,9 +100,13 @@ export const SOCIETY_TOPICS: TopicDefinitions = {
     { requests: 'media, news' },
   ),
   'public speaking': defineField('public speaking, toastmasters', 'presentation skills, oratory'),
-  'study abroad': defineField('study abroad, studying abroad, overseas studies, bosp', 'abroad', {
-    requests: 'abroad',
-  }),
+  'study abroad': defineField(
+    'study abroad, studying abroad, overseas studies, bosp',
+    'abroad, overseas, exchange program',
+    {
+      requests: 'abroad',
+    },
+  ),
   fellowships: defineField('fellowship, scholarship', 'fulbright, rhodes, financial aid, grant', {
     requests: 'funding',
   }),

@@ -74,9 +74,10 @@ export const SPORT_TOPICS: TopicDefinitions = {
   'outdoor events': defineSport('outdoor, outdoors, open air', {
     requests: 'outside, outdoorsy, nature, fresh air, touch grass, sunshine',
     clues: 'lawn, picnic, camping, kayak, campfire, bonfire, under the stars, creek, beach, lake',
+    exceptions: 'outdoor pool, outdoor center, outdoor education',
     includes: ['hiking', 'gardening', 'birding'],
     excludedVibes: ['talk'],
   }),
-  "women's": { names: 'women, woman, female, ladies', requests: 'girl' },
+  "women's": { names: 'women, woman, female, ladies' },
   "men's": { names: 'men, male' },
 };

@@ -4,6 +4,7 @@ import { normalizeText, parsePhrases, singularize, splitWords } from '../text';
 import { ACADEMIC_TOPICS } from './academic-topics';
 import { ACTIVITY_TOPICS } from './activity-topics';
 import { FORMAT_TOPICS } from './format-topics';
+import { SEASONAL_TOPICS } from './seasonal-topics';
 import { SOCIETY_TOPICS } from './society-topics';
 import { SPORT_TOPICS } from './sport-topics';
 import type { TopicDefinition } from './topic';
@@ -18,6 +19,7 @@ export const TOPICS = new Map<string, TopicDefinition>(
     ...ACTIVITY_TOPICS,
     ...ACADEMIC_TOPICS,
     ...SOCIETY_TOPICS,
+    ...SEASONAL_TOPICS,
     [FOOD_TOPIC]: {
       requests: `eat, eats, eating, hungry, starving, snack, grub, meal, munchies, refreshment, bite,
         grab a bite, hangry, famished, leftovers, catering, catered, noms, treats`,
