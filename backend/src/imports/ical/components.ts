@@ -43,50 +43,65 @@ export function getTzid(property: Property): string | undefined {
 
 /** Lines are unfolded before decoding, because a fold can fall inside a UTF-8 sequence. */
 function getUnfoldedText(bytes: Buffer): string {
-  const unfoldedBytes = Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1');
-  // A regular expression reads a Unicode line separator as the end of a line; iCalendar does not.
-  return unfoldedBytes.toString().replace(/[\u2028\u2029]/g, '\\n');
+  return Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1').toString();
 }
 
-/** Returns the lines between each `BEGIN:<name>` and the next BEGIN or END of that name. */
-function getBlocks(text: string, name: string): string[] {
-  const endPattern = new RegExp(`^END:${name}`, 'im');
-  const [, ...blocks] = text.split(new RegExp(`^BEGIN:${name}`, 'im'));
-  return blocks.map((block) => block.split(endPattern, 1)[0] ?? '');
+function parseProperty(line: string): Property | null {
+  const match = PROPERTY_PREFIX_PATTERN.exec(line);
+  if (!match) return null;
+  return {
+    name: (match[1] ?? '').toUpperCase(),
+    parameters: match[2] ?? '',
+    value: line.slice(match[0].length).trim(),
+  };
 }
 
-function getEventComponent(block: string): EventComponent {
-  const properties: Property[] = [];
+function getTimeZoneDefinitions(lines: string[]): Map<string, string> {
+  const definitions = new Map<string, string>();
+  let startIndex = 0;
+  lines.forEach((line, index) => {
+    if (line.startsWith('BEGIN:VTIMEZONE')) startIndex = index;
+    if (!line.startsWith('END:VTIMEZONE')) return;
+    const definition = lines.slice(startIndex, index + 1).join('\n');
+    const tzid = /^TZID[^:]*:(.*)/m.exec(definition)?.[1];
+    if (tzid) definitions.set(tzid.replace(/["\\]/g, '').trim(), definition);
+    startIndex = index + 1;
+  });
+  return definitions;
+}
+
+function getEventComponents(lines: string[]): EventComponent[] {
+  const components: EventComponent[] = [];
+  // 1 directly inside a VEVENT, more inside its alarms, and less outside any VEVENT.
   let depth = 0;
-  for (const line of block.split('\n')) {
-    const match = PROPERTY_PREFIX_PATTERN.exec(line);
-    if (!match) continue;
-    const name = (match[1] ?? '').toUpperCase();
-    const parameters = match[2] ?? '';
-    const value = line.slice(match[0].length).trim();
-    if (name === 'BEGIN') depth += 1;
-    else if (name === 'END') depth -= 1;
-    else if (depth === 0 && value !== '') properties.push({ name, parameters, value });
+  for (const line of lines) {
+    const property = parseProperty(line);
+    if (!property?.value) continue;
+    if (property.name === 'BEGIN' && property.value.toUpperCase() === 'VEVENT') {
+      components.push([]);
+      depth = 1;
+    } else if (depth > 0 && property.name === 'BEGIN') depth += 1;
+    else if (property.name === 'END') depth -= 1;
+    else if (depth === 1) components.at(-1)?.push(property);
   }
-  return properties;
+  return components;
 }
 
 /**
  * Splits a calendar into its components, so that each is parsed on its own: `node-ical` refuses a
- * whole file for one bad event.
+ * whole file for one bad event, and drops a property that holds a Unicode line separator.
  */
 export function splitCalendar(bytes: Buffer): Calendar {
-  const text = getUnfoldedText(bytes);
-  if (!/^BEGIN:VCALENDAR/i.test(text.trimStart())) {
+  const text = getUnfoldedText(bytes).trim();
+  if (!/^BEGIN:VCALENDAR/i.test(text)) {
     throw new Error('the feed is not an iCalendar file: it must start with BEGIN:VCALENDAR');
   }
-  if (!/^END:VCALENDAR/im.test(text)) {
+  const lines = text.split('\n');
+  if (!lines.findLast((line) => /^END:VCALENDAR/i.test(line))) {
     throw new Error('the feed is truncated: it has no END:VCALENDAR');
   }
-  const timeZoneDefinitions = new Map<string, string>();
-  for (const block of getBlocks(text, 'VTIMEZONE')) {
-    const tzid = getValue(getEventComponent(block), 'TZID').replace(/["\\]/g, '');
-    if (tzid) timeZoneDefinitions.set(tzid, block);
-  }
-  return { eventComponents: getBlocks(text, 'VEVENT').map(getEventComponent), timeZoneDefinitions };
+  return {
+    eventComponents: getEventComponents(lines),
+    timeZoneDefinitions: getTimeZoneDefinitions(lines),
+  };
 }

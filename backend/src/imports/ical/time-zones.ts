@@ -27,7 +27,7 @@ function findIanaTimeZone(tzid: string, year: number, preamble?: string[]): stri
 function findDefinedTimeZone(definition: string | undefined, year: number): string | undefined {
   if (!definition) return undefined;
   const renamedDefinition = definition.replace(/^TZID[:;].*$/im, `TZID:${CUSTOM_TZID}`);
-  return findIanaTimeZone(CUSTOM_TZID, year, [`BEGIN:VTIMEZONE${renamedDefinition}END:VTIMEZONE`]);
+  return findIanaTimeZone(CUSTOM_TZID, year, [renamedDefinition]);
 }
 
 /** "GMT-0800" → "(UTC-08:00)" */
