@@ -59,7 +59,7 @@ function SheetHandle(): ReactElement {
 
 /** The library's own background announces itself as an adjustable control. */
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
+  return <View style={style} />;
 }
 
 interface MapSheetProps {
@@ -95,6 +95,7 @@ export function MapSheet({ heights, animatedTop }: MapSheetProps): ReactElement 
       accessibilityLabel={null}
       handleComponent={SheetHandle}
       backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
       onChange={handleChange}
     >
       <View testID="map-sheet" style={styles.content}>

@@ -1,6 +1,6 @@
 import { formatCount } from '@quadhop/domain/format-count';
 import { createSearchIndex, searchMap, type SearchItem } from '@quadhop/domain/map/search';
-import { OPERATOR_IDS } from '@quadhop/domain/transit/operators';
+import { OPERATOR_IDS, type OperatorId } from '@quadhop/domain/transit/operators';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,12 +30,24 @@ function renderResult(item: SearchItem): ReactElement {
   return <StopRow key={`stop:${item.stop.id}`} stop={item.stop} />;
 }
 
+function getOperatorIds(item: SearchItem): OperatorId[] {
+  if (item.kind === 'venue') return [];
+  return [item.kind === 'route' ? item.route.operatorId : item.stop.operatorId];
+}
+
 function SearchResults({ searchText }: { searchText: string }): ReactElement {
   const { network, venues } = useMapModel();
   const index = useMemo(() => createSearchIndex(network, venues), [network, venues]);
   const results = useMemo(() => searchMap(index, searchText), [index, searchText]);
   useAnnouncement(formatCount(results.length, 'result'));
-  if (results.length > 0) return <RowSection>{results.map(renderResult)}</RowSection>;
+  if (results.length > 0) {
+    return (
+      <>
+        <RowSection>{results.map(renderResult)}</RowSection>
+        <OperatorAttribution operatorIds={results.flatMap(getOperatorIds)} />
+      </>
+    );
+  }
   return (
     <EmptyState
       icon="search-outline"
@@ -75,7 +87,7 @@ export function HomePanel({ searchText, onSearchTextChange }: HomePanelProps): R
   const { position, layers, savedStops, actions } = useMapModel();
   const isSearching = searchText.trim() !== '';
   const shownOperatorIds = OPERATOR_IDS.filter(
-    (id) => isSearching || layers.includes(id) || savedStops.some((stop) => stop.operatorId === id),
+    (id) => layers.includes(id) || savedStops.some((stop) => stop.operatorId === id),
   );
 
   return (
@@ -83,7 +95,7 @@ export function HomePanel({ searchText, onSearchTextChange }: HomePanelProps): R
       <View style={styles.search}>
         <TextField
           label="Search stops, routes and venues"
-          placeholder="Search stops, routes and venues"
+          placeholder="Stops, routes, venues"
           isLabelHidden
           icon="search"
           value={searchText}
@@ -108,7 +120,7 @@ export function HomePanel({ searchText, onSearchTextChange }: HomePanelProps): R
         {/* In a half-open sheet this space goes to the departures. */}
         {position === 'full' && !isSearching && <BrowseChips />}
         {isSearching ? <SearchResults searchText={searchText} /> : <NearbyStops />}
-        <OperatorAttribution operatorIds={shownOperatorIds} />
+        {!isSearching && <OperatorAttribution operatorIds={shownOperatorIds} />}
       </PanelScrollView>
     </>
   );
