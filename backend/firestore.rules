@@ -34,6 +34,12 @@ service cloud.firestore {
         && name.matches('[^\\r\\n]*');
     }
 
+    // Rules have no loop. Only a list of strings equals itself after a join and a split.
+    function isValidBlockList(uids) {
+      return uids is list && uids.size() <= 200 && uids.join(',').size() <= 200 * 129
+        && (uids.size() == 0 || uids.join(',').split(',') == uids);
+    }
+
     function isValidUserUpdate() {
       let user = request.resource.data;
       let changedFields = user.diff(resource.data).affectedKeys();
@@ -45,8 +51,7 @@ service cloud.firestore {
         && user.shareLocationWithAssistant is bool
         && user.isReminderEnabled is bool
         && user.isEmailEnabled is bool
-        && user.blockedUserIds is list && user.blockedUserIds.size() <= 200
-        && user.blockedUserIds.join(',').size() <= 200 * 129
+        && isValidBlockList(user.blockedUserIds)
         && (user.pushId == null || (user.pushId is string && user.pushId.size() <= 4096));
     }
 

@@ -210,7 +210,9 @@ describe('own user document', () => {
     ['shareLocationWithAssistant', true],
     ['isReminderEnabled', false],
     ['isEmailEnabled', false],
+    ['blockedUserIds', ['otherMember', 'coHost']],
     ['blockedUserIds', ['otherMember']],
+    ['blockedUserIds', []],
     ['pushId', 'device-token'],
   ])('lets only the owner write %s', async (field, value) => {
     expect(
@@ -230,6 +232,8 @@ describe('own user document', () => {
       { blockedUserIds: Array.from({ length: 201 }, (_, index) => `uid${index}`) },
     ],
     ['a blocked id that is a map', { blockedUserIds: [{ id: 'otherMember' }] }],
+    ['a blocked id that is a number', { blockedUserIds: [7] }],
+    ['a blocked id that is null', { blockedUserIds: [null] }],
     ['a pushId that is a number', { pushId: 7 }],
   ])('refuses %s', async (_, update) => {
     await assertFails(updateDoc(doc(databases.owner, 'users/owner'), update));
