@@ -1,3 +1,4 @@
+import { PORTS } from '@quadhop/dev/addresses';
 import { createPassContract } from '@quadhop/domain/passes/contracts';
 import { formatPassCode } from '@quadhop/domain/passes/pass-code';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '@quadhop/domain/time/durations';
@@ -147,6 +148,18 @@ test('"Use this phone" moves the pass, and the first phone stops showing it', as
 
   expect(await readPassCode(newPhone)).not.toBe(firstCode);
   await expect(getPassQrCode(page)).toBeHidden();
+});
+
+test('a failed token refresh keeps the member signed in', async ({ page }) => {
+  await openEventAsGuest(page, { startAt: getLaterStart() });
+  const rsvpButton = page.getByRole('button', { name: 'RSVP', exact: true });
+  await rsvpButton.waitFor();
+  await page.route(`**:${PORTS.auth}/**`, (route) => route.abort());
+  await page.clock.setSystemTime(Date.now() + 2 * HOUR_MS);
+
+  await rsvpButton.click();
+
+  await expect(page.getByRole('alert')).toContainText('We can’t reach Quadhop');
 });
 
 test('cancelling an RSVP frees the last spot', async ({ page }) => {

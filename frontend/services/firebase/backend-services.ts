@@ -15,6 +15,15 @@ export interface FirebaseClients {
   functions: Functions;
 }
 
+/**
+ * When a token refresh fails, the Functions SDK sends the call without a token. The server would
+ * answer `notMember`, which signs the member out and erases their passes from the phone.
+ */
+async function refreshExpiredToken(auth: Auth): Promise<void> {
+  await auth.authStateReady();
+  await auth.currentUser?.getIdToken().catch(throwAppError);
+}
+
 export function createBackendServices({
   auth,
   firestore,
@@ -31,6 +40,7 @@ export function createBackendServices({
     database: createFirestoreDatabase(firestore),
     functions: {
       async call<C extends Contract>(contract: C, request: RequestInput<C>) {
+        await refreshExpiredToken(auth);
         const callFunction = httpsCallable(functions, contract.name, { timeout: CALL_TIMEOUT_MS });
         // The SDK encodes `undefined` as null, which an optional field rejects. JSON omits it.
         const { data } = await callFunction(JSON.parse(JSON.stringify(request))).catch(

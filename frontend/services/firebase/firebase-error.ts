@@ -16,6 +16,8 @@ const ERROR_CODE_BY_FIREBASE_CODE: Record<string, ErrorCode> = {
   unauthenticated: 'notMember',
   unavailable: 'unreachable',
   'auth/network-request-failed': 'unreachable',
+  'auth/user-token-expired': 'notMember',
+  'auth/user-disabled': 'notMember',
   'functions/unauthenticated': 'notMember',
   'functions/unavailable': 'unreachable',
   'functions/deadline-exceeded': 'unreachable',
