@@ -10,7 +10,13 @@ export const locationService: LocationService = {
   requestPermission: () => Location.requestForegroundPermissionsAsync().then(getPermissionStatus),
   async watchPosition(onPosition) {
     const subscription = await Location.watchPositionAsync(
-      { accuracy: Location.Accuracy.Balanced, distanceInterval: MIN_MOVEMENT_METERS },
+      {
+        accuracy: Location.Accuracy.Balanced,
+        distanceInterval: MIN_MOVEMENT_METERS,
+        // Android's "turn on location" dialog pauses the app. The watch restarts when the app
+        // resumes, so a declined dialog would reopen without end.
+        mayShowUserSettingsDialog: false,
+      },
       ({ coords }) => onPosition({ lat: coords.latitude, lng: coords.longitude }),
     );
     return () => subscription.remove();
