@@ -1,6 +1,9 @@
 import { buildEvent, buildUser } from '@quadhop/domain/testing/builders';
 import { act, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
+import { showMenu, showToast } from './stores/overlay-store';
+import { SPACING } from './styles/tokens';
 import { advanceTime, renderApp } from './testing/render-app';
 import { createTestServices } from './testing/test-services';
 
@@ -56,6 +59,13 @@ describe('end of a sign-in', () => {
     expect(services.database.listeners.size).toBe(0);
   });
 
+  it('closes an open dialog', async () => {
+    const services = await renderSignedInApp();
+    act(() => showMenu({ title: EVENT.title, items: [] }));
+    await signOut(services);
+    expect(screen.queryByText(EVENT.title)).toBeNull();
+  });
+
   it('shows a second member nothing of the first', async () => {
     const services = createTestServices({
       documents: {
@@ -100,4 +110,12 @@ it('opens a link that arrived before sign-in', async () => {
   act(() => services.openLink(`quadhop://event/${EVENT.id}`));
   await act(() => services.auth.signInWithToken('member'));
   expect(await screen.findByRole('heading', { name: EVENT.title })).toBeOnTheScreen();
+});
+
+it('shows a toast at the top while the keyboard covers the bottom', async () => {
+  await renderSignedInApp();
+  const isVisibleSpy = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+  act(() => showToast('New code sent'));
+  isVisibleSpy.mockRestore();
+  expect(screen.getByTestId('toast-container')).toHaveStyle({ top: SPACING.lg });
 });

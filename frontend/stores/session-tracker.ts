@@ -2,6 +2,7 @@ import type { Unsubscribe } from '../services/database';
 import type { Services } from '../services/services';
 import { MemberSession } from './member-session';
 import { MemberStorage } from './member-storage';
+import { closeDialog } from './overlay-store';
 
 export const LAST_UID_KEY = 'quadhop.lastUid';
 
@@ -18,6 +19,7 @@ export function trackSession(
 
   async function endSession(endedSession: MemberSession): Promise<void> {
     endedSession.stopListeners();
+    closeDialog();
     await Promise.allSettled([endedSession.storage.erase(), services.push.cancelAllReminders()]);
     await Promise.allSettled([services.storage.removeItem(LAST_UID_KEY)]);
   }

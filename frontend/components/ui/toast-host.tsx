@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useIsKeyboardVisible } from '../../hooks/use-keyboard';
 import { useOverlays, useToast } from '../../hooks/use-overlays';
 import { createThemedStyles } from '../../styles/theme';
 import { RADII, SHADOWS, SPACING } from '../../styles/tokens';
@@ -15,6 +16,7 @@ const DURATION_MS_BY_TONE = { success: 3000, error: 6000 };
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useScreenInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const toast = useToast();
   const { hideToast } = useOverlays();
   useAnnouncement(toast?.message);
@@ -26,8 +28,9 @@ export function ToastHost(): ReactElement | null {
   }, [toast, hideToast]);
 
   if (!toast) return null;
+  const position = isKeyboardVisible ? { top: insets.top } : { bottom: insets.tabBar + SPACING.sm };
   return (
-    <View style={[styles.container, { bottom: insets.tabBar + SPACING.sm }]}>
+    <View testID="toast-container" style={[styles.container, position]}>
       <SlideIn key={toast.message} role="status" style={styles.toast}>
         <Icon
           name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
