@@ -25,6 +25,16 @@ describe('formatEventTime', () => {
       { startAt: afternoon, endAt: new Date('2027-01-16T17:00:00-08:00') },
       'Now · until 5:00 PM tomorrow',
     ],
+    [
+      'an end tomorrow morning',
+      { startAt: afternoon, endAt: new Date('2027-01-16T11:00:00-08:00') },
+      'Now · until 11:00 AM tomorrow',
+    ],
+    [
+      'an end later in the night',
+      { startAt: afternoon, endAt: new Date('2027-01-16T02:00:00-08:00') },
+      'Now · until 2:00 AM',
+    ],
     ['an all-day event', { startAt: afternoon, isAllDay: true }, 'All day'],
     [
       'the hours of a cancelled event that would be in progress',

@@ -1,9 +1,12 @@
 import { formatCount } from '../format-count';
-import { addDays, getLocalDate } from '../time/campus-time';
+import { getLocalDate } from '../time/campus-time';
+import { HOUR_MS } from '../time/durations';
 import { formatRelativeDate, formatTime, formatTimeRange } from '../time/format-time';
 import { isEventFull, isEventInProgress, type CampusEvent } from './event';
 
 const LOW_SPOT_COUNT = 20;
+/** Further ahead, a time of day alone reads as earlier today. */
+const MAX_UNDATED_END_MS = 12 * HOUR_MS;
 
 export type EventTimes = Pick<CampusEvent, 'startAt' | 'endAt' | 'isAllDay' | 'isEndTimeKnown'> &
   Partial<Pick<CampusEvent, 'status'>>;
@@ -30,10 +33,9 @@ export function isTimedEventInProgress(event: EventTimes, now: Date): boolean {
 export function formatEventTime(event: EventTimes, now: Date, isDayShown: boolean): string {
   if (isTimedEventInProgress(event, now)) {
     if (!event.isEndTimeKnown) return `Started ${formatTime(event.startAt)}`;
-    // A time of day alone would read as already past for an event that ends tomorrow afternoon.
     const endsLateTomorrow =
-      getLocalDate(event.endAt) === addDays(getLocalDate(now), 1) &&
-      formatTime(event.endAt).endsWith('PM');
+      getLocalDate(event.endAt) !== getLocalDate(now) &&
+      event.endAt.getTime() - now.getTime() > MAX_UNDATED_END_MS;
     return `Now · until ${formatTime(event.endAt)}${endsLateTomorrow ? ' tomorrow' : ''}`;
   }
   const hours = formatEventHours(event);
