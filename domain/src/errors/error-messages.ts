@@ -1,4 +1,3 @@
-import { ACCOUNT_ERROR_MESSAGES } from '../accounts/error-messages';
 import { ASSISTANT_ERROR_MESSAGES } from '../assistant/error-messages';
 import { AUTH_ERROR_MESSAGES } from '../auth/error-messages';
 import { CLUB_ERROR_MESSAGES } from '../clubs/error-messages';
@@ -21,7 +20,6 @@ export const ERROR_MESSAGES = {
   writeConflict: 'Lots of people are doing that right now. Try again.',
   eventNotFound: 'This event is no longer available.',
   notEventHost: 'Only the event’s hosts can do that.',
-  ...ACCOUNT_ERROR_MESSAGES,
   ...ASSISTANT_ERROR_MESSAGES,
   ...AUTH_ERROR_MESSAGES,
   ...CLUB_ERROR_MESSAGES,
