@@ -100,6 +100,12 @@ it('shows a QR code after "Use this phone"', async () => {
   expect(queryQrCode()).toBeOnTheScreen();
 });
 
+it('does not say "Works offline" while the code is on another phone', async () => {
+  await renderPassFromOtherPhone();
+  await screen.findByRole('button', { name: 'Use this phone' });
+  expect(screen.queryByText(/Works offline/)).toBeNull();
+});
+
 it('disables "Use this phone" offline', async () => {
   const services = await renderPassFromOtherPhone();
   await act(async () => services.setOnline(false));

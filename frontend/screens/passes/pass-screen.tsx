@@ -6,11 +6,9 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { InverseHeader } from '../../components/passes/inverse-header';
 import { PassTicket } from '../../components/passes/pass-ticket';
 import { Ticket, TicketSkeleton } from '../../components/passes/ticket';
-import { AppText } from '../../components/ui/app-text';
 import { OfflineBanner } from '../../components/ui/banner';
 import { Button } from '../../components/ui/button';
 import { EmptyState, ErrorState } from '../../components/ui/empty-state';
-import { Icon } from '../../components/ui/icon';
 import { IconButton } from '../../components/ui/icon-button';
 import { useScreenInsets } from '../../components/ui/screen-insets';
 import { useKeepAwake } from '../../hooks/passes/use-display';
@@ -105,14 +103,6 @@ export function PassScreen({ route, navigation }: RootScreenProps<'Pass'>): Reac
             detail={isCancellable ? 'Reconnect to change your RSVP.' : undefined}
           />
         )}
-        {isLoaded && !isRevoked && (
-          <View style={styles.note}>
-            <Icon name="lock-closed" size={13} fixedColor={FIXED_COLORS.onTealSecondary} />
-            <AppText variant="footnote" isCentered style={styles.noteText}>
-              Holds no personal information · Works offline
-            </AppText>
-          </View>
-        )}
         <View style={styles.actions}>
           {isUpcoming && (
             <Button
@@ -148,7 +138,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.sm,
   },
-  note: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
-  noteText: { flexShrink: 1, color: FIXED_COLORS.onTealSecondary },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: 'auto' },
 });
