@@ -49,6 +49,8 @@ const config: ExpoConfig = {
     },
     // A backup would copy the sign-in and the cached campus data off the phone.
     allowBackup: false,
+    // Without it, Android 12 and later can deliver a reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // Libraries declare these, but the app uses only system forms and pickers that need none.
     blockedPermissions: [
       'READ_CALENDAR',
