@@ -1,4 +1,3 @@
-import { PORTS } from '@quadhop/dev/addresses';
 import { SAMPLE_EVENT_IDS } from '@quadhop/dev/sample-data/sample-ids';
 import { buildImportedEvent } from '@quadhop/domain/testing/builders';
 import { DAY_MS } from '@quadhop/domain/time/durations';
@@ -6,7 +5,7 @@ import { DAY_MS } from '@quadhop/domain/time/durations';
 import { getTestLogin, openApp } from '../support/app';
 import { createEvent, createMember, createUniqueId, db, seedDocument } from '../support/backend';
 import { captureScreen } from '../support/capture-screen';
-import { denyLocation, goOffline, grantLocation } from '../support/device';
+import { denyLocation, goOffline, grantLocation, reloadWithoutData } from '../support/device';
 import { searchEvents } from '../support/events';
 import { expect, FEEDS_LOCK, test } from '../support/test';
 
@@ -44,9 +43,7 @@ test('event list without location, then offline', async ({ page }) => {
 test('event list loading, then unavailable', async ({ page }) => {
   await openApp(page, getTestLogin('member'));
   await expect(page.getByRole('heading', { name: 'Events' })).toBeVisible();
-  await page.route(`**:${PORTS.firestore}/**`, () => undefined);
-  await page.addInitScript(() => localStorage.removeItem('quadhop.v1.member.cache.events'));
-  await page.reload();
+  await reloadWithoutData(page, 'events');
   await expect(page.getByRole('progressbar', { name: 'Loading events' })).toBeVisible();
   await captureScreen(page, 'events-loading');
 

@@ -7,7 +7,7 @@ import { getTestLogin, openApp, openTab } from '../support/app';
 import { createMember, seedDocument } from '../support/backend';
 import { captureScreen } from '../support/capture-screen';
 import { failNextCall, goOffline, grantLocation } from '../support/device';
-import { setFakePermission } from '../support/passes';
+import { setFakeEntry } from '../support/passes';
 import { test } from '../support/temporary-events';
 import { expect } from '../support/test';
 
@@ -115,7 +115,7 @@ test('Me, for a moderator', async ({ page }) => {
 });
 
 test('profile, settings, privacy and deletion of a new member', async ({ page }) => {
-  await setFakePermission(page, 'notificationPermission', 'blocked');
+  await setFakeEntry(page, 'notificationPermission', 'blocked');
   await openApp(page, await createMember(PROFILE));
   await openTab(page, 'Me');
   await expect(page.getByRole('button', { name: 'Events you host' })).toBeVisible();

@@ -8,16 +8,16 @@ import { formatPassCode, PASS_TOKEN_BYTE_COUNT } from '@quadhop/domain/passes/pa
 import { buildPass } from '@quadhop/domain/testing/pass-builders';
 import type { Page } from '@playwright/test';
 
-import { openApp } from '../support/app';
+import { openApp, openTab } from '../support/app';
 import { createMember, createUniqueId, db, seedDocument } from '../support/backend';
 import { captureScreen } from '../support/capture-screen';
-import { failNextCall, goOffline } from '../support/device';
+import { failNextCall, goOffline, reloadWithoutData } from '../support/device';
 import {
   getPassStatusBadge,
   getScanResult,
   openScanner,
   rsvpAndReadCode,
-  setFakePermission,
+  setFakeEntry,
   showCodeToScanner,
 } from '../support/passes';
 import { expect } from '../support/test';
@@ -94,6 +94,20 @@ test('pass: on another phone and offline', async ({ page, createTemporaryEvent }
   await expect(page.getByText('Show this at the door')).toBeVisible();
   await goOffline(page);
   await captureScreen(page, 'pass-offline', ALL_VARIANTS);
+});
+
+test('pass: loading, then unavailable', async ({ page, createTemporaryEvent }) => {
+  const event = await createTemporaryEvent();
+  await openAsGuest(page, event);
+  await expect(page.getByRole('heading', { name: event.title })).toBeVisible();
+  await setFakeEntry(page, 'openedReminder', event.id);
+  await reloadWithoutData(page, 'passes');
+  await expect(page.getByRole('progressbar', { name: 'Loading your pass' })).toBeVisible();
+  await captureScreen(page, 'pass-loading');
+
+  await goOffline(page);
+  await expect(page.getByText('Your pass didn’t load')).toBeVisible();
+  await captureScreen(page, 'pass-error');
 });
 
 test('pass: imported event', async ({ page, createTemporaryEvent }) => {
@@ -176,7 +190,7 @@ test('scanner: no answer and offline', async ({ page, createTemporaryEvent }) =>
 test('scanner: camera denied', async ({ page, createTemporaryEvent }) => {
   const host = await createMember();
   const event = await createTemporaryEvent({ hostId: host.id });
-  await setFakePermission(page, 'cameraPermission', 'blocked');
+  await setFakeEntry(page, 'cameraPermission', 'blocked');
   await openApp(page, host, `/event/${event.id}`);
   await page.getByRole('button', { name: 'Scan passes' }).click();
   await expect(page.getByText('Camera access is off')).toBeVisible();
@@ -185,4 +199,36 @@ test('scanner: camera denied', async ({ page, createTemporaryEvent }) => {
   await db.doc(`events/${event.id}`).update({ hostId: null });
   await expect(page.getByText('Hosts only')).toBeVisible();
   await captureScreen(page, 'scanner-not-a-host');
+});
+
+test('scanner: camera failure, then a deleted event', async ({ page, createTemporaryEvent }) => {
+  const host = await createMember();
+  const event = await createTemporaryEvent({ hostId: host.id });
+  await setFakeEntry(page, 'cameraFailure', 'true');
+  await openApp(page, host, `/event/${event.id}`);
+  await page.getByRole('button', { name: 'Scan passes' }).click();
+  await expect(page.getByText('The camera didn’t start')).toBeVisible();
+  await captureScreen(page, 'scanner-camera-failure');
+
+  await db.doc(`events/${event.id}`).delete();
+  await expect(page.getByText('Event unavailable')).toBeVisible();
+  await captureScreen(page, 'scanner-event-unavailable');
+});
+
+test('scanner: loading, then unavailable', async ({ page, createTemporaryEvent }) => {
+  const host = await createMember();
+  await createTemporaryEvent({ hostId: host.id });
+  const scanButton = page.getByRole('button', { name: /^Scan passes for/ });
+  await openApp(page, host);
+  await openTab(page, 'Me');
+  await expect(scanButton).toBeVisible();
+  await reloadWithoutData(page, 'events');
+  await openTab(page, 'Me');
+  await scanButton.click();
+  await expect(page.getByRole('progressbar', { name: 'Loading the scanner' })).toBeVisible();
+  await captureScreen(page, 'scanner-loading');
+
+  await goOffline(page);
+  await expect(page.getByText('The scanner didn’t load')).toBeVisible();
+  await captureScreen(page, 'scanner-error');
 });

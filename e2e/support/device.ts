@@ -1,4 +1,4 @@
-import { getAppUrl, getFunctionsUrl } from '@quadhop/dev/addresses';
+import { getAppUrl, getFunctionsUrl, PORTS } from '@quadhop/dev/addresses';
 import { CAMPUS } from '@quadhop/domain/campus';
 import type { Coordinates } from '@quadhop/domain/geo/distance';
 import type { Page, Route } from '@playwright/test';
@@ -29,6 +29,16 @@ export async function goOnline(page: Page): Promise<void> {
   // Chromium treats a page that `goOffline` served as public, and blocks its loopback requests.
   await page.context().grantPermissions(['local-network-access']);
   await page.context().setOffline(false);
+}
+
+/** Restarts the app without its cached `cacheKey`, and leaves Firestore's requests unanswered. */
+export async function reloadWithoutData(page: Page, cacheKey: string): Promise<void> {
+  await page.route(`**:${PORTS.firestore}/**`, () => undefined);
+  await page.addInitScript((keySuffix) => {
+    const keys = Object.keys(localStorage).filter((key) => key.endsWith(keySuffix));
+    for (const key of keys) localStorage.removeItem(key);
+  }, `.cache.${cacheKey}`);
+  await page.reload();
 }
 
 /** The route stays after its one use: removing it could strand another request that is paused. */

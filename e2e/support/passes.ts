@@ -43,15 +43,15 @@ export async function removeCodeFromScanner(page: Page): Promise<void> {
   await expect(getScanResult(page)).toBeHidden();
 }
 
-/** Sets what the fake answers from the next page load on. */
-export async function setFakePermission(
+/** Sets an entry of the fakes from the next page load on. */
+export async function setFakeEntry(
   page: Page,
-  name: 'cameraPermission' | 'notificationPermission',
-  status: 'undetermined' | 'denied' | 'blocked',
+  name: keyof typeof FAKE_STORAGE_KEYS,
+  value: string,
 ): Promise<void> {
-  await page.addInitScript(({ key, value }) => localStorage.setItem(key, value), {
+  await page.addInitScript((entry) => localStorage.setItem(entry.key, entry.value), {
     key: FAKE_STORAGE_KEYS[name],
-    value: status,
+    value,
   });
 }
 

@@ -25,7 +25,12 @@ export const browserPassServices: PassServices = {
   push: {
     ...createFakePermission(FAKE_STORAGE_KEYS.notificationPermission),
     register: async () => 'browser-preview',
-    onReceive: () => () => undefined,
+    onReceive(onOpen) {
+      const eventId = localStorage.getItem(FAKE_STORAGE_KEYS.openedReminder);
+      localStorage.removeItem(FAKE_STORAGE_KEYS.openedReminder);
+      if (eventId) onOpen(eventId);
+      return () => undefined;
+    },
     setReminders: async (reminders) =>
       localStorage.setItem(FAKE_STORAGE_KEYS.reminders, JSON.stringify(reminders)),
     cancelAllReminders: async () => localStorage.removeItem(FAKE_STORAGE_KEYS.reminders),

@@ -13,6 +13,7 @@ import {
 } from 'react';
 
 import { decodeQrImage } from './decode-qr-image';
+import { FAKE_STORAGE_KEYS } from './storage-keys';
 
 const REPORT_INTERVAL_MS = 150;
 const MAX_CODE_LENGTH = 500;
@@ -22,9 +23,13 @@ const MAX_CODE_LENGTH = 500;
  * the code in view, reported many times a second as by a real camera. A pasted screenshot is
  * decoded into it, and a click takes the code away.
  */
-export function FakeCameraPreview({ isTorchOn, onCode }: QrCameraProps): ReactElement {
+export function FakeCameraPreview({ isTorchOn, onCode, onError }: QrCameraProps): ReactElement {
   const { size, top } = useViewfinderLayout();
   const [code, setCode] = useState('');
+
+  useEffect(() => {
+    if (localStorage.getItem(FAKE_STORAGE_KEYS.cameraFailure)) onError();
+  }, [onError]);
 
   const reportCode = useEffectEvent(() => onCode(code));
   useEffect(() => {
