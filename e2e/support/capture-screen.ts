@@ -59,6 +59,7 @@ export async function captureScreen(
   await writeScreenshot(page, `${name}-dark`);
   await expectSufficientContrast(page);
   await page.emulateMedia({ colorScheme: 'light' });
+  await waitForRendering(page);
 
   if (hasLayoutVariants) await writeLayoutVariants(page, name);
 }

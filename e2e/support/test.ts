@@ -2,6 +2,7 @@ import { test as baseTest, type BrowserContext, type Page } from '@playwright/te
 
 import { postFeedFault, type FeedFault } from './dev-server';
 import { trackListeners } from './listener-cleanup';
+import { preserveMediaQueryEvents } from './media-queries';
 
 export { expect } from '@playwright/test';
 
@@ -19,6 +20,7 @@ export const test = baseTest.extend<Fixtures>({
   async context({ context }, use) {
     const uncaughtErrors: string[] = [];
     context.on('weberror', (webError) => uncaughtErrors.push(String(webError.error().stack)));
+    await preserveMediaQueryEvents(context);
     const closePages = trackListeners(context);
     await use(context);
     await closePages();
@@ -29,6 +31,7 @@ export const test = baseTest.extend<Fixtures>({
     const phones: { context: BrowserContext; closePages(): Promise<void> }[] = [];
     await use(async () => {
       const context = await browser.newContext();
+      await preserveMediaQueryEvents(context);
       phones.push({ context, closePages: trackListeners(context) });
       return context.newPage();
     });
