@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { publicNameSchema } from '../public-name';
 import { storedDateSchema } from '../schemas';
 
 export const MAX_CLUB_NAME_LENGTH = 50;
@@ -25,12 +26,9 @@ export const UNVERIFIED: Verification = { verified: false, verificationRequest: 
 
 /** What an admin enters. The form and `saveClub` both validate with it. */
 export const clubDetailsSchema = z.object({
-  name: z
-    .string()
-    .trim()
+  name: publicNameSchema
     .min(2, 'Enter a name of at least 2 characters.')
-    .max(MAX_CLUB_NAME_LENGTH, `Use at most ${MAX_CLUB_NAME_LENGTH} characters.`)
-    .regex(/^[^\r\n]*$/, 'Use a single line.'),
+    .max(MAX_CLUB_NAME_LENGTH, `Use at most ${MAX_CLUB_NAME_LENGTH} characters.`),
   description: z
     .string()
     .trim()

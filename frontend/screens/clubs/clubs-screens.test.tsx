@@ -46,6 +46,13 @@ describe('the form', () => {
     expect(functions.getRequests(saveClubContract)).toEqual([]);
   });
 
+  it('refuses a name that imitates the badge', async () => {
+    await renderNewGroupForm();
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Jazz Society ✅');
+    await pressButton('Create group');
+    expect(screen.getByText(/without emoji or symbols/)).toBeOnTheScreen();
+  });
+
   it('asks before it discards typed text', async () => {
     await renderNewGroupForm();
     fireEvent.changeText(screen.getByLabelText('Name'), 'Chess Circle');
