@@ -14,6 +14,13 @@ const POST = buildPost();
 const CLUB_POST = buildPost({ clubId: 'club-1', eventId: 'event-1' });
 const NEW_POST = buildPost({ id: 'new', text: 'Just in', createdAt: addMilliseconds(TEST_NOW, 1) });
 const TRENDING = [{ id: 'flyers', eventIds: ['event-1'] }];
+const SCROLL_EVENT = {
+  nativeEvent: {
+    contentOffset: { x: 0, y: 10 },
+    contentSize: { width: 400, height: 910 },
+    layoutMeasurement: { width: 400, height: 900 },
+  },
+};
 
 function createFeedServices(documents = {}) {
   const profiles = [{ id: 'author', displayName: 'Ada Author' }];
@@ -65,9 +72,22 @@ describe('posts', () => {
     expect(screen.getByText('Hidden by moderator')).toBeOnTheScreen();
   });
 
-  it('loads older posts when the end of the list is in view', async () => {
-    await renderFeed({ posts: buildManyPosts(9) });
-    expect(await screen.findByText('Post number 8')).toBeOnTheScreen();
+  it('reads one page on opening, even when its end is in view', async () => {
+    await renderFeed({ posts: buildManyPosts(8) });
+    expect(screen.getByText('Post number 6')).toBeOnTheScreen();
+    expect(screen.queryByText('Post number 7')).toBeNull();
+  });
+
+  it('loads older posts when the member scrolls to the end', async () => {
+    await renderFeed({ posts: buildManyPosts(8) });
+    fireEvent.scroll(screen.getByText('Post number 6'), SCROLL_EVENT);
+    expect(await screen.findByText('Post number 7')).toBeOnTheScreen();
+  });
+
+  it('loads older posts from a button when the page is too short to scroll', async () => {
+    await renderFeed({ posts: buildManyPosts(8) });
+    await pressButton('Show older posts');
+    expect(await screen.findByText('Post number 7')).toBeOnTheScreen();
   });
 
   it('pages past a blocked member who fills the first page', async () => {

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NewPostsPill } from '../../components/feed/new-posts-pill';
@@ -8,6 +8,7 @@ import { PostCard, PostSkeletons } from '../../components/feed/post-card';
 import { TrendingCarousel, TrendingSkeleton } from '../../components/feed/trending-carousel';
 import { AppText } from '../../components/ui/app-text';
 import { OfflineBanner } from '../../components/ui/banner';
+import { Button } from '../../components/ui/button';
 import { EmptyState, ErrorState } from '../../components/ui/empty-state';
 import { TabHeader } from '../../components/ui/headers';
 import { IconButton } from '../../components/ui/icon-button';
@@ -35,7 +36,8 @@ function TrendingSection({ feed, now }: { feed: Feed; now: Date }): ReactElement
 
 function FeedPlaceholder({ feed, onCompose }: { feed: Feed; onCompose(): void }): ReactElement {
   const { source } = feed;
-  if (source.isLoading) return <PostSkeletons label="Loading posts" count={3} />;
+  // Only the server can tell that there are no posts: the saved ones may all be blocked.
+  if (!source.isLive && !source.isOffline) return <PostSkeletons label="Loading posts" count={3} />;
   return (
     <View style={feed.trendingEvents.length === 0 && styles.loneState}>
       {source.error ? (
@@ -52,8 +54,11 @@ function FeedPlaceholder({ feed, onCompose }: { feed: Feed; onCompose(): void })
   );
 }
 
-function FeedEnd({ feed }: { feed: Feed }): ReactElement {
+function FeedEnd({ feed, isAutoPaging }: { feed: Feed; isAutoPaging: boolean }): ReactElement {
   const { source } = feed;
+  if (!isAutoPaging && feed.hasOlderPosts && source.isLive && !source.isOffline) {
+    return <Button label="Show older posts" variant="secondary" onPress={feed.loadOlderPosts} />;
+  }
   if (!source.isOffline && (feed.hasOlderPosts || !source.isLive)) {
     return <PostSkeletons label="Loading older posts" count={1} />;
   }
@@ -72,6 +77,8 @@ export function FeedScreen(): ReactElement {
   const feed = useFeed(now);
   const { source, endAt } = feed;
   const listRef = useRef<FlashListRef<FeedRow>>(null);
+  // Paging waits for a scroll, so that a short first page does not double the reads of opening.
+  const [hasScrolled, setHasScrolled] = useState(false);
   const rows = useMemo((): FeedRow[] => [TRENDING_ROW, ...feed.items], [feed.items]);
   const openComposer = (): void => navigation.navigate('Composer');
 
@@ -111,10 +118,13 @@ export function FeedScreen(): ReactElement {
             feed.items.length === 0 ? (
               <FeedPlaceholder feed={feed} onCompose={openComposer} />
             ) : (
-              <FeedEnd feed={feed} />
+              <FeedEnd feed={feed} isAutoPaging={hasScrolled} />
             )
           }
-          onEndReached={feed.loadOlderPosts}
+          onScroll={({ nativeEvent }) => {
+            if (nativeEvent.contentOffset.y > 0) setHasScrolled(true);
+          }}
+          onEndReached={hasScrolled ? feed.loadOlderPosts : undefined}
           onEndReachedThreshold={END_THRESHOLD_SCREEN_COUNT}
           contentContainerStyle={{
             paddingHorizontal: SPACING.gutter,
