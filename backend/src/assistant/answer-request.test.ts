@@ -122,6 +122,23 @@ describe('reply', () => {
     ]);
   });
 
+  it.each([
+    [['tomorrow'], 'I found 7 events tomorrow. Here are the top five.'],
+    [['tomorrow', 'Show more'], 'I found 7 events tomorrow. Here are the last two.'],
+  ])('says which matches it cites for %j', (messages, expectedText) => {
+    expect(answerMessages(messages, sevenEvents).text).toBe(expectedText);
+  });
+
+  it('says how many of the cited events are in progress', () => {
+    const events = [
+      buildTitledEvent('Early Set', { startTime: '01-15T17:30' }),
+      buildTitledEvent('Late Set'),
+    ];
+    expect(answerMessages('tonight', events).text).toBe(
+      'I found 2 events tonight. Of these, one is on now.',
+    );
+  });
+
   it('says that it found no matching events', () => {
     expect(answerMessages('falconry', sevenEvents).text).toMatch(/^I found no matching events\./);
   });

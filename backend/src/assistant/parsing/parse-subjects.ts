@@ -22,6 +22,7 @@ const FOODS = new Set(parsePhrases(`${DISHES}, ${DRINKS}`).map(singularize));
 const CONJUNCTIONS = new Set(['or', 'and', 'nor', ',']);
 const NEGATION_BOUNDARIES = new Set(['but', 'just', 'only', 'so', 'whats', 'what', ',']);
 const BROWSE_WORDS = new Set(['anything', 'something', 'whats', 'what', 'events', 'stuff']);
+const GENERIC_NOUNS = new Set(['stuff', 'things', 'events', 'crap', 'junk', 'nonsense']);
 const FIRST_PERSON_WORDS = new Set(['i', 'im', 'ive', 'my', 'we', 'our', 'so']);
 
 type Token =
@@ -85,6 +86,8 @@ function isKeywordRequired(tokens: Token[], index: number): boolean {
   if (INTRODUCERS.has(lastWords.at(-1) ?? '') || INTRODUCERS.has(lastWords.join(' '))) return true;
   if (lastWords.at(-1) === 'on' && tokens[index - 2]?.type === 'term') return true;
   const nextToken = tokens[index + 1];
+  // In "whats shaking tonight", the word only stands for "happening".
+  if (lastWords.at(-1) === 'whats' && nextToken?.text === GAP) return false;
   // An everyday word counts only as the first half of a compound such as "magic show".
   if (COMMON_WORDS.has(tokens[index]?.text ?? '')) {
     const isAfterArticle = /^(?:an?|any)$/.test(precedingWords.at(-1) ?? 'a');
@@ -124,7 +127,7 @@ function findNegatedTokens(tokens: Token[], negationIndex: number): Token[] {
   const isList = run.some(({ text }) => text === 'or' || text === 'nor');
   const endIndex = run.findIndex((token, index) => {
     if (token.type === 'term' || token.text === 'about') return false;
-    if (token.text === ',') return !isList;
+    if (token.text === ',' || GENERIC_NOUNS.has(token.text)) return !isList;
     const isArticle = /^(?:an?|any)$/.test(token.text) && run[index - 1]?.text === 'or';
     return !CONJUNCTIONS.has(token.text) && !isArticle;
   });

@@ -14,6 +14,7 @@ const NO_MATCH_TEXT = 'I found no matching events';
 const BROWSE_SUGGESTION = 'What’s on this week?';
 const MAX_QUOTE_LENGTH = 70;
 const SUGGESTED_VENUE_COUNT = 3;
+const COUNT_WORDS = ['one', 'two', 'three', 'four', 'five'];
 
 const EMPTY_ANSWER: Answer = {
   text: '',
@@ -85,10 +86,15 @@ function describeReason({ event, quote, walkingMinutes }: EventMatch, query: Que
   return reasons.join(' · ');
 }
 
+function spellCount(count: number): string {
+  return COUNT_WORDS[count - 1] ?? String(count);
+}
+
 function describeSelection(citedCount: number, matchCount: number, offset: number): string {
   if (citedCount === matchCount) return '';
-  if (offset > 0) return `Here ${citedCount === 1 ? 'is the last one' : `are ${citedCount} more`}.`;
-  return `Here are the best ${citedCount}.`;
+  if (offset === 0) return `Here are the top ${spellCount(citedCount)}.`;
+  if (offset + citedCount < matchCount) return `Here are the next ${spellCount(citedCount)}.`;
+  return `Here ${citedCount === 1 ? 'is' : 'are'} the last ${spellCount(citedCount)}.`;
 }
 
 /** "3 events tonight" or "1 match for jazz tonight" */
@@ -103,7 +109,7 @@ function describeProgress(events: SearchableEvent[], now: Date): string {
   const count = events.filter((event) => !event.isAllDay && isEventInProgress(event, now)).length;
   if (count === 0) return '';
   if (count === events.length) return count === 1 ? 'It’s on now.' : 'They’re on now.';
-  return count === 1 ? 'One is on now.' : `Of these, ${count} are on now.`;
+  return `Of these, ${spellCount(count)} ${count === 1 ? 'is' : 'are'} on now.`;
 }
 
 /** `matches` are ranked, and at least one is at or after `query.offset`. */

@@ -35,7 +35,7 @@ export function describeVenues({ venueNames }: Place): string {
 function describePlace(place: Place, maxWalkingMinutes: number | null): string {
   if (place.relation === 'at') return `at ${describeVenues(place)}`;
   const minutes = maxWalkingMinutes ?? DEFAULT_WALKING_MINUTES;
-  return `within ${minutes} minutes’ walk of ${describeVenues(place)}`;
+  return `within ${minutes} ${minutes === 1 ? 'minute’s' : 'minutes’'} walk of ${describeVenues(place)}`;
 }
 
 function describeWhat({ subjects, isFreeFood, isFreeEntry, meal }: Query): string {

@@ -15,6 +15,8 @@ describe('findFreeFoodOffer', () => {
     'Free Thai food for the first 50',
     'Join us at 11:45 a.m. for lunch',
     'Reception to follow',
+    'The dean is springing for sushi',
+    'Bring your appetite',
     'Dinner is on the department',
     'Lunch provided, no need to bring your own',
   ])('finds "%s"', (offer) => {
@@ -30,6 +32,7 @@ describe('findFreeFoodOffer', () => {
     'Free admission. Food trucks sell tacos outside.',
     'Experts debate free lunch programs.',
     'How free breakfast changes test scores.',
+    'Food trucks will be available.',
     'Notebooks provided.',
     'Coffee provided.',
   ])('finds no offer in "%s"', (description) => {
@@ -42,6 +45,16 @@ describe('findFreeFoodOffer', () => {
 
   it('finds an offer that ends the title of a talk', () => {
     expect(findOffer('', 'Compilers in Practice (free pizza)')).toBe('free pizza');
+  });
+
+  it.each([
+    ['Soup and bread. You won’t be charged.', 'You won’t be charged'],
+    ['Burgers cooked to order. Free parking.', null],
+    ['Burgers cooked to order. Feel free to stop by.', null],
+    ['Cookies, all gluten-free and open to vegans.', null],
+  ])('reads the cost of the food event "%s"', (description, expectedOffer) => {
+    const event = buildTitledEvent('Gathering', { vibe: 'food', description });
+    expect(findFreeFoodOffer(event, false)).toBe(expectedOffer);
   });
 
   it('counts a drink when drinks are included', () => {

@@ -12,17 +12,24 @@ const MAX_LEAD_LENGTH = 50;
 const PRICE_PATTERN = /\$\s?[1-9]|\b\d+ (?:dollars|bucks)\b/;
 const PRIZE_PATTERN =
   /\$[\d,.]+k? (?:\w+ )?(?:prize|gift|grant|award|stipend|million|billion)|(?:win|prizes? of|up to) \$[\d,.]+/g;
-const NO_COST_PATTERN = createListPattern(words.NO_COST_PHRASES);
+const NOT_AFTER_PREFIX = `(?<!\\b${compileList(words.NOT_COST_FREE_PREFIXES)} )`;
+const NO_COST_PATTERN = new RegExp(
+  `\\b${NOT_AFTER_PREFIX}${compileList(words.NO_COST_PHRASES)}\\b`,
+);
 const FREE_ENTRY_PATTERN = createListPattern(words.FREE_ENTRY_PHRASES);
 const NO_OFFER_PATTERN = createListPattern(words.NO_OFFER_PHRASES);
-/** Contains a phrase of `NO_OFFER_PATTERN`, and means the opposite. */
-const WAIVER_PATTERN =
-  /\b(?:no need to|dont have to|nothing to|wont|no) (?:pay|bring your own|purchase|swipe|meal swipe)\b|\bpay nothing\b|\bdonations (?:are )?welcome\b/g;
+/** Can contain a phrase of `NO_OFFER_PATTERN`, and means the opposite. */
+const WAIVER_PATTERN = new RegExp(
+  `\\b(?:no need to|dont have to|nothing to|wont|no) (?:pay|bring your own|purchase|swipe|meal swipe)\\b|\\bdonations (?:are )?welcome\\b|${NO_COST_PATTERN.source}`,
+  'g',
+);
+/** Food from these is paid for, unless the event says otherwise. */
+const PAID_FOOD_PATTERN = /(?<!no )\b(?:meal swipe|meal plan|dining dollars|food trucks?)\b/;
 /** "How free breakfast changes test scores" is what a talk is about. */
 const QUESTION_PATTERN = /^(?:how|why|what|who|whether|should|does)\b/;
 const FOOD_SUBJECT_PATTERN = createListPattern(words.FOOD_SUBJECT_PHRASES);
 const OFFER_PHRASE_PATTERN = createListPattern(words.OFFER_PHRASES);
-const FREE = `(?<!${compileList(words.NOT_COST_FREE_PREFIXES)} )\\bfree\\b(?! (?:admission|entry|speech|will|time|range|throw))`;
+const FREE = `\\b${NOT_AFTER_PREFIX}free\\b(?! ${compileList(words.NOT_COST_FREE_SUFFIXES)}\\b)`;
 const FREE_PATTERN = new RegExp(FREE);
 
 interface OfferPatterns {
@@ -104,8 +111,7 @@ export function findFreeFoodOffer(event: SearchableEvent, includesDrinks: boolea
     (clause) => clause.trim(),
   );
   // Food that comes with a paid ticket is not free, unless the event says that it is.
-  const isPaid =
-    hasPrice(event) || /(?<!no )\b(?:meal swipe|meal plan|dining dollars)\b/.test(text);
+  const isPaid = hasPrice(event) || PAID_FOOD_PATTERN.test(text);
   const offer = clauses.find((clause, index) => {
     const normalizedClause = normalizeText(clause);
     const isTalkTitle = event.vibe === 'talk' && index < titleClauses.length;

@@ -43,6 +43,7 @@ export const ACTIVITY_TOPICS: TopicDefinitions = {
   'K-pop': defineActivity('k pop, kpop'),
   'open mics': defineGenre('open mic, open mike, open stage'),
   dancing: defineActivity('dance, dancing, dancer', {
+    requests: 'boogie, groove, bust a move, shake it, twerk, cut a rug',
     clues: `salsa, bachata, tango, waltz, ballroom, ballet, lindy hop, choreography, bhangra,
       breakdance, flamenco, folklorico, two step, disco, dj, east coast swing, west coast swing`,
     exceptions: 'and salsa, salsa bar',

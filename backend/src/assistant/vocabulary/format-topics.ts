@@ -6,7 +6,8 @@ export const FORMAT_TOPICS: TopicDefinitions = {
     vibe: 'party',
     requests: `partying, rager, darty, kickback, nightlife, clubbing, night out, turn up, get lit,
       frat party, frat, dance party, house party, rave, bash, pregame, let loose, get drunk,
-      loud, noisy, rowdy`,
+      loud, noisy, rowdy, shindig, any function, soiree, blowout, kegger, day party, afterparty,
+      after party, get wild, go wild, get turnt, get hammered, get wasted, rage`,
     clues: 'party, rave, gala, silent disco',
     exceptions: 'political party, third party, party politics, watch party, work party',
   },
@@ -25,7 +26,8 @@ export const FORMAT_TOPICS: TopicDefinitions = {
   music: {
     vibe: 'music',
     requests: `live music, concert, gig, band, live band, musician, tunes, music show, live show,
-      music performance, musical performance, live set, jam, jam session, music event`,
+      music performance, musical performance, live set, jam, jam session, music event, bop, banger,
+      jams, live act, mosh, mosh pit, headbang`,
     clues: 'concert, recital, karaoke, live music, jam session, orchestra, choir',
   },
   sports: {
@@ -38,7 +40,8 @@ export const FORMAT_TOPICS: TopicDefinitions = {
     requests: `study, studying, study sesh, study group, study hall, study night, study spot,
       study buddy, study jam, study party, homework, hw, pset, problem set, cram, cramming, grind,
       lock in, get work done, get some work done, coworking, co working, work session, productive,
-      schoolwork, academic help, hit the books, focus`,
+      schoolwork, academic help, hit the books, focus, academic weapon, academic comeback,
+      locking in, locked in, grinding, buckle down, all nighter, revise, revision, catch up on work`,
     clues: 'study hall, study session, study group, review session, office hours, tutoring',
   },
   'sports games': {

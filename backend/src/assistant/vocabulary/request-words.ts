@@ -28,10 +28,15 @@ export const SHORTHAND: Record<string, string> = {
   about: 'abt, bout',
   near: 'nr',
   around: 'arnd',
+  without: 'wo, wout, sans',
   something: 'smth, sth, smthn, somethin, sumthin',
   anything: 'anythin, anythng, anyting',
   free: 'fre, freee',
-  food: 'fud, foood, foods',
+  food: 'fud, foood, foods, nosh, chow, scran, vittles, comida, sustenance, nourishment, nom noms',
+  snacks: 'snax, snackies, snacc, snaccs',
+  breakfast: 'brekkie, brekky, brekkers, brekfast, bfast, bkfst, breaky',
+  dinner: 'din din, dindin, dins, dinz, dindins',
+  sandwich: 'sando, sandos, sammich, sammie, sammies, sarnie',
   what: 'wat, wut, wht',
   whats: 'wats, wuts, whts',
   'what about': 'wbu, hbu, wb, howbout, whatabout',
@@ -50,46 +55,52 @@ export const SHORTHAND: Record<string, string> = {
 };
 
 /** Words that say nothing about the events wanted. */
-export const FILLER_WORDS = `a an the this that these those there theres here it its i im ive id ill
-  me my mine we us our you your youre yall he she they them their is are am was were be been being do
-  does did doing done have has had having can could would should will shall may might must to of in
-  on at for from with by about around into onto over up down out off as if so than then too very
-  what whats when whens where wheres who whos which why how hows any anything anyone anybody anywhere
-  some something someone somewhere somebody everything every all else other others another more most
-  one ones thing things stuff shit event events activity activities happening happenings happen
-  happens going goin go goes gone on plan plans planned option options idea ideas opportunity
-  opportunities suggestion suggestions recommendation recommendations rec recs recommend suggest find
-  finding search list tell give get getting got gimme lemme let lets see look looking lookin check
-  know want wanna wanting need needs needing like love enjoy prefer feel feeling feelin hoping hope
-  wondering wonder curious interested interest trying tryna try gonna gotta kinda sorta kind sort type
-  types please pls plz thanks thank thx ty hey hi hello yo sup ok okay oh um uh hmm hm ugh lol lmao
-  haha omg idk tbh ngl fr bro bruh dude man guys bestie btw yeah yes yep nah nope well actually
-  really just only also still even maybe perhaps preferably ideally literally honestly lowkey highkey
-  super pretty quite bit little lot lots good great best cool fun nice interesting exciting awesome
-  decent chill casual quick big small new live upcoming coming come available scheduled open campus
-  stanford university student students undergrad undergrads people folks friend friends roommate
-  roommates girlfriend boyfriend gf bf buddy parents mom dad bored boring bore attend join catch hit
-  hang hangout drop stop swing pop place places spot spots related relating regarding involving
-  involve involves involved themed based focused vibe vibes mood scene session sessions sesh meeting
-  meetings club clubs group groups night day days time times schedule calendar agenda lineup help
-  helps helpful useful worth take taking make makes making bring hear listen listening offer offers
-  offering serving serve served giving gives provide provides provided providing includes included
-  start starts starting begin begins held hosting host hosted sometime ever again instead rather same
-  way ways grab score snag craving crave dying desperately asap ish etc either both whatever move
-  moves popping poppin cracking crackin lit walk walking away within distance minutes hours left
-  remaining rest kill spend fill visiting visit town practice improve better fan major majors
-  thats isnt arent theyre whatre cant wont dont doesnt but and or nor quiet lowkey info information
-  details team teams near next last first during while because cause cuz since though tho anyway
-  sorry wait nvm oops mean meant sure fine right now later earlier soon early late date topic subject
-  field area world enough few couple several many much such per via throwing throw putting after before
-  until between palo alto lover lovers buff buffs nerd nerds enthusiast enthusiasts prep prepping
-  preparing seeking vs versus against wanted tix tickets ticket fellas fam homie homies cmon bruv girl guy easy
-  short long simple real proper local public free regular weekly whole entire particular specific fellow featuring
-  boredom legit fancy awful terrible lame epic sick dope fire neat lovely chance luck tips advice
-  newbies freshman frosh sophomore junior senior transfer hopefully nearest kindly appreciate solo alone
-  happen wandering stuck exhausted tired sad happy lazy spontaneous random yall itching keen eager
-  through imo imho rip smh istg deadass af asf yk ya yea yup nah meh plss pleeease ima imma finna dunno
-  prob probs prolly def tbf lmk ight aight bet fyi ppl sry ok k kk omfg wtf tf ong frfr hella ur`;
+export const FILLER_WORDS = `a an the this that these those there theres here it its i im ive id
+  ill me my mine we us our you your youre yall he she they them their is are am was were be been
+  being do does did doing done have has had having can could would should will shall may might must
+  to of in on at for from with by about around into onto over up down out off as if so than then
+  too very what whats when whens where wheres who whos which why how hows any anything anyone
+  anybody anywhere some something someone somewhere somebody everything every all else other others
+  another more most one ones thing things stuff shit event events activity activities happening
+  happenings happen happens going goin go goes gone plan plans planned option options idea ideas
+  opportunity opportunities suggestion suggestions recommendation recommendations rec recs
+  recommend suggest find finding search list tell give get getting got gimme lemme let lets see
+  look looking lookin check know want wanna wanting need needs needing like love enjoy prefer feel
+  feeling feelin hoping hope wondering wonder curious interested interest trying tryna try gonna
+  gotta kinda sorta kind sort type types please pls plz thanks thank thx ty hey hi hello yo sup ok
+  okay oh um uh hmm hm ugh lol lmao haha omg idk tbh ngl fr bro bruh dude man guys bestie btw yeah
+  yes yep nah nope well actually really just only also still even maybe perhaps preferably ideally
+  literally honestly lowkey highkey super pretty quite bit little lot lots good great best cool fun
+  nice interesting exciting awesome decent chill casual quick big small new live upcoming coming
+  come available scheduled open campus stanford university student students undergrad undergrads
+  people folks friend friends roommate roommates girlfriend boyfriend gf bf buddy parents mom dad
+  bored boring bore attend join catch hit hang hangout drop stop swing pop place places spot spots
+  related relating regarding involving involve involves involved themed based focused vibe vibes
+  mood scene session sessions sesh meeting meetings club clubs group groups night day days time
+  times schedule calendar agenda lineup help helps helpful useful worth take taking make makes
+  making bring hear listen listening offer offers offering serving serve served giving gives
+  provide provides provided providing includes included start starts starting begin begins held
+  hosting host hosted sometime ever again instead rather same way ways grab score snag craving
+  crave dying desperately asap ish etc either both whatever move moves popping poppin cracking
+  crackin lit walk walking away within distance minutes hours left remaining rest kill spend fill
+  visiting visit town practice improve better fan major majors thats isnt arent theyre whatre cant
+  wont dont doesnt but and or nor quiet info information details team teams near next last first
+  during while because cause cuz since though tho anyway sorry wait nvm oops mean meant sure fine
+  right now later earlier soon early late date topic subject field area world enough few couple
+  several many much such per via throwing throw putting after before until between palo alto lover
+  lovers buff buffs nerd nerds enthusiast enthusiasts prep prepping preparing seeking vs versus
+  against wanted tix tickets ticket fellas fam homie homies cmon bruv girl guy easy short long
+  simple real proper local public free regular weekly whole entire particular specific fellow
+  featuring boredom legit fancy awful terrible lame epic sick dope fire neat lovely chance luck
+  tips advice newbies freshman frosh sophomore junior senior transfer hopefully nearest kindly
+  appreciate solo alone wandering stuck exhausted tired sad happy lazy spontaneous random itching
+  keen eager through imo imho rip smh istg deadass af asf yk ya yea yup meh plss pleeease ima imma
+  finna dunno prob probs prolly def tbf lmk ight aight bet fyi ppl sry k kk omfg wtf tf ong frfr
+  hella ur boss sis dawg bruddah pal squad yalls yoo ayo heya howdy hiya oi welp yikes oof bruhh
+  lolol lmfao hehe deets happs haps gucci bussin slaps goated poggers vibing vibey funday crap junk
+  nonsense shenanigans thingy thingies stuffs dang damn darn freaking frickin fricking heck
+  seriously basically genuinely totally absolutely definitely kindof pleasee asking wya wyd hmu
+  iykyk nbd anti`;
 
 /** Phrases whose words would otherwise be read as a topic, a time, a place or a negation. */
 export const FILLER_PATTERNS = [
@@ -106,12 +117,22 @@ export const FILLER_PATTERNS = [
   /\bbreak from \w+\b|\bgood (?:morning|afternoon|evening)\b/,
   /\bmy (?:little |younger |older |best )?(?:sister|brother|cousin|family|partner|crush|grandma|grandparents|wife|husband|roomie)\b/,
   /\blearn (?:more )?(?=about\b)|\btalk(?:ing)? to\b|\b(?:whos|who is|anyone) playing\b/,
+  /\b(?<=whats )(?:cooking|cookin|brewing|on deck|on tap|on the (?:docket|cards|radar))\b/,
+  /\bno (?:cap|joke|lie|rush|worries|pressure)\b|\bnot (?:gonna lie|kidding|joking)\b/,
   /\bon campus\b|\baround campus\b|\bat stanford\b|\bcoming up\b|\bin palo alto\b/,
 ];
 
 /** Equivalent phrasings, rewritten to the one that the parser reads. */
 export const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/\b(\w+) (?:(?:is not|are not|isnt|arent) (?:really )?(?:my \w+|for me)|sucks?)\b/, 'no $1'],
+  [
+    /\b(\w+) (?:(?:bores?|drains?|annoys?) me|are (?:so )?(?:boring|lame|overrated)|(?:is|are) (?:a (?:hard )?(?:no|pass)|off the table))\b/,
+    'no $1',
+  ],
+  [
+    /\b(?:not|never been) (?:really |exactly )?(?:much of )?an? (?:big |huge )?(\w+(?: \w+)?) (?:person|animal|guy|girl|gal|type|kid)\b/,
+    'no $1 ,',
+  ],
   [
     /\b(?:anything|something|everything|whatever|any day|any time|anywhere) but\b(?! not?\b)/,
     'anything except',
@@ -179,23 +200,33 @@ export const NUMBER_WORDS: Record<string, number> = {
 };
 
 /** Says that the member does not want to pay. */
-export const NO_COST_REQUESTS = `for free, free, complimentary, broke, no money, no cost, no charge,
-  at no cost, cant afford, without paying, without buying, not buy, not buying, not spend, avoid paying,
-  avoid buying, not have to pay, not have to buy, dont want to buy, dont wanna buy, no budget, without spending, not pay, not paying, dont have to pay,
+export const NO_COST_REQUESTS = `for free, free, complimentary, broke, no money, no cost,
+  no charge, at no cost, cant afford, without paying, without buying, not buy, not buying,
+  not spend, avoid paying, avoid buying, not have to pay, not have to buy, dont want to buy,
+  dont wanna buy, no budget, without spending, not pay, not paying, dont have to pay,
   dont want to pay, dont wanna pay, dont want to spend, dont have money, dont have any money,
   doesnt cost, dont cost, wont cost, costs nothing, zero dollars, 0 dollars, on a budget, cheap,
   on the house, giving out, giving away, handing out, gratis, freeload, mooch, out of swipes,
-  out of meal swipes, no meal swipes, no swipes, save money, spending money, spend money`;
+  out of meal swipes, no meal swipes, no swipes, save money, spending money, spend money, cheaper,
+  cheapest, costless, zero cost, zero dollar, no fee, free of charge, free 99, comped,
+  dont wanna spend, not spending, cant pay, wont pay, without money, no cash, no funds,
+  low on cash, low on money, low on funds, short on cash, strapped for cash, tight budget,
+  penniless, skint, freeloading, mooching, scavenge, passing out, someone elses dime,
+  out of dining dollars, no dining dollars, no meal plan, out of money`;
 
 /** Beside a food, asks for food that the event provides. */
 export const PROVIDED_FOOD_REQUESTS = 'provided, provide, provides, providing, included, catered';
 
 /** Starts the exclusion of the terms that follow. */
 export const NEGATIONS = `no, not, nothing, none, never, without, except, excluding, exclude,
-  besides, other than, apart from, aside from, instead of, rather than, minus, skip, skipping, avoid,
-  avoiding, isnt, arent, aint, dont, doesnt, wont, hate, dislike, cant, cant stand, rather not, last thing, had it with, fed up with, zero interest, no more, sick of, tired of,
+  besides, other than, apart from, aside from, instead of, rather than, minus, skip, skipping,
+  avoid, avoiding, isnt, arent, aint, dont, doesnt, wont, hate, dislike, cant, cant stand,
+  rather not, last thing, had it with, fed up with, zero interest, no more, sick of, tired of,
   enough, done with, im over, leave out, drop the, remove, forget, neither, unrelated to, bored of,
-  burnt out on, burned out on, less, fewer, nix`;
+  burnt out on, burned out on, less, fewer, nix, allergic to, pass on, hard pass on, loathe,
+  despise, detest, spare me, steer clear of, stay away from, staying away from, get rid of,
+  filter out, take out the, cut out, omit, ditch, scratch the, barring, nah to, sick and tired of,
+  had enough of`;
 
 /** Directly before a time or place, excludes it. */
 export const NEGATED_MODIFIER_PATTERN =
