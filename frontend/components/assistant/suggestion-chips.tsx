@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 
-import type { Exchange } from '../../stores/assistant-store';
 import { Chip, ChipRow } from '../ui/chip';
 import { EXAMPLE_REQUESTS } from './chat-introduction';
 
 interface SuggestionChipsProps {
-  lastExchange: Exchange;
+  followUps: string[];
+  lastMessage: string;
   canSend: boolean;
   onSend(message: string): void;
 }
 
-/** Offers the last reply's follow-ups, or example requests when it has none. */
+/** Offers `followUps`, or example requests when there are none. */
 export function SuggestionChips({
-  lastExchange,
+  followUps,
+  lastMessage,
   canSend,
   onSend,
 }: SuggestionChipsProps): ReactElement {
-  const followUps = lastExchange.answer?.suggestions ?? [];
   const examples = EXAMPLE_REQUESTS.map(({ message }) => message).filter(
-    (message) => message.toLowerCase() !== lastExchange.message.toLowerCase(),
+    (message) => message.toLowerCase() !== lastMessage.toLowerCase(),
   );
   return (
     <ChipRow>

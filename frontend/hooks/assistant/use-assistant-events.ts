@@ -35,11 +35,11 @@ export function useAssistantEvents(sharedLocation: Coordinates | null): Assistan
   });
 
   function getEventIds(): string[] {
-    if (upcomingEvents.error) {
-      upcomingEvents.retry();
-      throw upcomingEvents.error;
-    }
-    const events = [...(upcomingEvents.data ?? []), ...(laterEvents.data ?? [])];
+    const events = [upcomingEvents, laterEvents].flatMap(({ data, error, retry }) => {
+      if (!error) return data ?? [];
+      retry();
+      throw error;
+    });
     return filterEvents(events, filters, new Date(), sharedLocation)
       .slice(0, MAX_EVENT_ID_COUNT)
       .map((event) => event.id);

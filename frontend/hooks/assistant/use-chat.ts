@@ -1,4 +1,4 @@
-import { askAssistantContract } from '@quadhop/domain/assistant/contracts';
+import { askAssistantContract, type Answer } from '@quadhop/domain/assistant/contracts';
 import type { Query } from '@quadhop/domain/assistant/query';
 import { getUserMessage } from '@quadhop/domain/errors/app-error';
 import type { Coordinates } from '@quadhop/domain/geo/distance';
@@ -11,6 +11,7 @@ import {
 } from '../../stores/assistant-store';
 import { useAction } from '../use-action';
 import { useMemberState } from '../use-member-state';
+import { useNow } from '../use-now';
 import { useServices } from '../use-services';
 import { useAssistantEvents } from './use-assistant-events';
 
@@ -23,14 +24,20 @@ export interface Chat {
   isReady: boolean;
   /** True while the last exchange waits for its reply. */
   isPending: boolean;
+  /** The last reply, while a new message would still continue its request. */
+  continuableAnswer: Answer | null;
   sendMessage(message: string): void;
   retryExchange(exchange: Exchange): void;
   clearHistory(): void;
 }
 
+function isContinuable({ createdAt }: Exchange, now: Date): boolean {
+  return now.getTime() - createdAt.getTime() <= FOLLOW_UP_TIMEOUT_MS;
+}
+
 function getPreviousQuery(exchanges: Exchange[]): Query | null {
   const previous = exchanges.findLast((exchange) => exchange.answer?.query);
-  if (!previous || Date.now() - previous.createdAt.getTime() > FOLLOW_UP_TIMEOUT_MS) return null;
+  if (!previous || !isContinuable(previous, new Date())) return null;
   return previous.answer?.query ?? null;
 }
 
@@ -38,6 +45,8 @@ export function useChat(sharedLocation: Coordinates | null): Chat {
   const { functions, system } = useServices();
   const { isReady, getEventIds } = useAssistantEvents(sharedLocation);
   const [exchanges, setExchanges] = useMemberState(ASSISTANT_HISTORY_STORE);
+  const now = useNow();
+  const lastExchange = exchanges.at(-1);
 
   function updateExchange(id: string, update: Partial<Exchange>): void {
     setExchanges((current) =>
@@ -68,6 +77,8 @@ export function useChat(sharedLocation: Coordinates | null): Chat {
     exchanges,
     isReady,
     isPending: ask.isPending,
+    continuableAnswer:
+      lastExchange && isContinuable(lastExchange, now) ? lastExchange.answer : null,
     sendMessage: (message) => void ask.run(system.createId(), message),
     retryExchange: ({ id, message }) => void ask.run(id, message),
     clearHistory: () => setExchanges([]),

@@ -7,7 +7,7 @@ import { EMPTY_QUERY } from '@quadhop/domain/assistant/query';
 import { CAMPUS } from '@quadhop/domain/campus';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import { buildEvent, buildUser } from '@quadhop/domain/testing/builders';
-import { HOUR_MS } from '@quadhop/domain/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@quadhop/domain/time/durations';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton } from '../../testing/press-button';
@@ -112,6 +112,14 @@ describe('requests', () => {
     expect(getRequests(services)[1]?.previousQuery).toBeNull();
   });
 
+  it('stops suggesting follow-ups to a request from an hour ago', async () => {
+    await renderAssistant();
+    await sendMessage();
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    await advanceTime(MINUTE_MS);
+    expect(screen.queryByRole('button', { name: 'Show more' })).not.toBeOnTheScreen();
+  });
+
   it('includes events beyond the first eight days', async () => {
     const laterEvent = buildEvent({ id: 'later', startAt: new Date('2027-01-29T20:00:00-08:00') });
     const services = await renderAssistant({ documents: { events: [EVENT, laterEvent] } });
@@ -172,6 +180,20 @@ describe('failures', () => {
     await sendMessage();
     expect(screen.getByText('AI assistant')).toBeOnTheScreen();
     expect(screen.getByText(/We can’t reach Quadhop/)).toBeOnTheScreen();
+  });
+
+  it('does not search a list whose later events failed to load', async () => {
+    const services = createTestServices({ documents: { events: [EVENT] } });
+    const subscribeToQuery = services.database.subscribeToQuery.bind(services.database);
+    jest.spyOn(services.database, 'subscribeToQuery').mockImplementation((query, observer) => {
+      if (query.collection !== 'events' || !query.limit) return subscribeToQuery(query, observer);
+      observer.onError(new AppError('unreachable', 'the listener failed'));
+      return () => undefined;
+    });
+    await renderApp(services, { tab: 'Assistant' });
+    await sendMessage();
+    expect(screen.getByText(/We can’t reach Quadhop/)).toBeOnTheScreen();
+    expect(getRequests(services)).toEqual([]);
   });
 
   it('retries with the same message id', async () => {

@@ -97,14 +97,17 @@ export function AssistantScreen(): ReactElement {
         )}
         {isAvailable && lastExchange && (
           <SuggestionChips
-            lastExchange={lastExchange}
+            followUps={chat.continuableAnswer?.suggestions ?? []}
+            lastMessage={lastExchange.message}
             canSend={canSend}
             onSend={chat.sendMessage}
           />
         )}
         <MessageComposer
           placeholder={
-            lastExchange?.answer?.isLocationRequired ? 'Name a place on campus' : 'Ask about events'
+            chat.continuableAnswer?.isLocationRequired
+              ? 'Name a place on campus'
+              : 'Ask about events'
           }
           canSend={canSend}
           onSend={chat.sendMessage}
