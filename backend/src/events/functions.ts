@@ -14,7 +14,7 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { MAIL_SECRETS } from '../mail/mailer';
 import { defineMemberCallable } from '../platform/callable';
 import { createServerContext } from '../platform/context';
-import { defineHttpEndpoint } from '../media/http-endpoint';
+import { defineHttpEndpoint } from '../platform/http-endpoint';
 import { cancelEvent as handleCancelEvent } from './cancel-event';
 import * as coHostRole from './co-host-role';
 import { deleteEvent as handleDeleteEvent } from './delete-event';

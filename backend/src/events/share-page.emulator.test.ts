@@ -2,7 +2,7 @@ import type { CampusEvent } from '@quadhop/domain/events/event';
 import { buildEvent } from '@quadhop/domain/testing/builders';
 import { beforeEach, expect, it } from 'vitest';
 
-import type { HttpResponse } from '../media/http-endpoint';
+import type { HttpResponse } from '../platform/http-endpoint';
 import type { ServerContext } from '../platform/context';
 import { createTestContext, storeDocument } from '../testing/emulator-project';
 import { resolveShareLink } from './share-link';

@@ -6,7 +6,7 @@ import { httpUrlSchema } from '@quadhop/domain/schemas';
 import { escapeUTF8 as escapeHtml } from 'entities/escape';
 
 import type { ServerContext } from '../platform/context';
-import type { HttpResponse } from '../media/http-endpoint';
+import type { HttpResponse } from '../platform/http-endpoint';
 import { getAppDownloadUrl, getAppLinkUrl, getShareUrl } from './share-config';
 import { findShareTarget, type ShareTarget } from './share-link';
 import { SHARE_PAGE_STYLES } from './share-page-styles';

@@ -1,7 +1,7 @@
 import { deleteMediaContract, uploadMediaContract } from '@quadhop/domain/hosting/contracts';
 
 import { defineMemberCallable } from '../platform/callable';
-import { defineHttpEndpoint } from './http-endpoint';
+import { defineHttpEndpoint } from '../platform/http-endpoint';
 import { defineScheduledJob } from '../platform/scheduled';
 import { removeExpiredImages } from './attachments';
 import { getMedia as handleGetMedia } from './get-media';

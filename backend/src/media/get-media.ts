@@ -1,6 +1,6 @@
 import type { ServerContext } from '../platform/context';
 import { parseDocument } from '../platform/documents';
-import type { HttpResponse } from './http-endpoint';
+import type { HttpResponse } from '../platform/http-endpoint';
 import { mediaSchema } from './media-document';
 import { isMediaId } from './media-urls';
 

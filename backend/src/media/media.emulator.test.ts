@@ -14,7 +14,7 @@ import type { MemberContext } from '../platform/context';
 import { createTestContext, createTestMember } from '../testing/emulator-project';
 import { removeExpiredImages, removeUnusedImages, stageImageChange } from './attachments';
 import { getMedia } from './get-media';
-import type { HttpResponse } from './http-endpoint';
+import type { HttpResponse } from '../platform/http-endpoint';
 import { deleteMedia, UNATTACHED_RETENTION_MS, uploadMedia } from './uploads';
 
 let host: MemberContext;

@@ -1,7 +1,7 @@
 import { FUNCTIONS_REGION } from '@quadhop/domain/campus';
 import { onRequest, type HttpsFunction } from 'firebase-functions/https';
 
-import { createServerContext, type ServerContext } from '../platform/context';
+import { createServerContext, type ServerContext } from './context';
 
 export interface HttpResponse {
   status: number;
