@@ -60,7 +60,7 @@ export function estimateStopTimes(
     getScheduledEstimate(run, firstLiveIndex).arrivalMs;
   const passedBeforeMs = update.startsAtNextStop
     ? Infinity
-    : update.updatedAtMs - Math.min(firstDelayMs, 0) + PASSED_STOP_TOLERANCE_MS;
+    : update.updatedAtMs - firstDelayMs + PASSED_STOP_TOLERANCE_MS;
   return estimates.map((estimate, stopIndex) => {
     const isPassed = stopIndex < firstUpdatedIndex && estimate.departureMs < passedBeforeMs;
     return isPassed ? { ...estimate, status: 'omitted' } : estimate;

@@ -32,6 +32,14 @@ describe('updates that cover only some stops', () => {
     ]);
   });
 
+  it('keep an imminent earlier stop scheduled when the bus is too late to have passed it', () => {
+    expect(listLineRows([{ stopId: 'C', departure: { delay: 600 } }], '08:18')).toEqual([
+      'B 08:20 scheduled',
+      'C 08:40 live',
+      'D 08:50 live',
+    ]);
+  });
+
   it('replace the carried delay at the next update', () => {
     const rows = listLineRows([
       { stopId: 'A', departure: { delay: 300 } },

@@ -8,8 +8,8 @@ import {
   type TripReference,
   type TripUpdate,
 } from '../realtime/realtime-data';
-import type { Pattern, Trip } from '../schedule/schedule';
-import type { ScheduleIndex } from '../schedule/schedule-index';
+import type { Pattern, Route, Stop, Trip } from '../schedule/schedule';
+import { getStationId, type ScheduleIndex } from '../schedule/schedule-index';
 import { formatInstant } from '../wire-values';
 import { estimateStopTimes } from './estimate-stop-times';
 import {
@@ -56,6 +56,15 @@ function attachRealtime(
   };
 }
 
+/** Returns true when a scheduled trip of `route`, or of any route without one, ends at `stop`. */
+function isTerminal(index: ScheduleIndex, stop: Stop, route: Route | undefined): boolean {
+  return index.schedule.patterns.some(
+    ({ routeId, stops }) =>
+      (!route || routeId === route.id) &&
+      getStationId(index, stops.at(-1)?.stopId ?? '') === stop.stationId,
+  );
+}
+
 function createAddedRun(index: ScheduleIndex, update: TripUpdate): UpdatedRun | null {
   const visits = update.stopUpdates.flatMap((stopUpdate) => {
     const stop = index.stopsById.get(stopUpdate.stopId ?? '');
@@ -68,10 +77,13 @@ function createAddedRun(index: ScheduleIndex, update: TripUpdate): UpdatedRun | 
   const lastVisit = visits.at(-1);
   if (!firstVisit || !lastVisit || update.tripId === null) return null;
 
+  const route = index.routesById.get(update.routeId ?? '');
   // Some feeds omit the final stop, so the last update can still be a departure.
   const isLastVisitFinal =
-    !lastVisit.hasDeparture || !index.boardingPointsByStopId.has(lastVisit.stop.id);
-  const route = index.routesById.get(update.routeId ?? '');
+    update.endsAtFinalStop ||
+    !lastVisit.hasDeparture ||
+    !index.boardingPointsByStopId.has(lastVisit.stop.id) ||
+    isTerminal(index, lastVisit.stop, route);
   const startMs = firstVisit.departureMs;
   const day = index.calendar.getDay(
     update.startDate ?? getLocalDate(new Date(startMs), index.schedule.timeZone),

@@ -76,6 +76,30 @@ describe.each(['ADDED', 'NEW'] as const)('a trip marked %s', (relationshipName) 
   });
 });
 
+describe('the last update of an added trip, when it has a departure time', () => {
+  const trips = [
+    { id: 'out', stops: 'A 12:00, B 12:10, C 12:20, D 12:30' },
+    { id: 'back', stops: 'D 13:00, C 13:10, A 13:20' },
+  ];
+
+  it.each([
+    ['NEW', { stopId: 'C' }, []],
+    ['ADDED', { stopId: 'C', stopSequence: 2 }, []],
+    ['ADDED', { stopId: 'D' }, []],
+    ['ADDED', { stopId: 'C' }, ['C 08:15 live']],
+  ] as const)('marked %s, at %j, yields %j', (relationshipName, lastStop, expectedRows) => {
+    const trip = { tripId: 'extra', scheduleRelationship: TripRelationship[relationshipName] };
+    const stopTimeUpdate = [
+      { stopId: 'B', departure: { time: getWireTime('08:05') } },
+      { ...lastStop, departure: { time: getWireTime('08:15') } },
+    ];
+
+    const view = buildView({ trips, updates: [{ trip, stopTimeUpdate }] });
+
+    expect(listRows(view, lastStop.stopId)).toEqual(expectedRows);
+  });
+});
+
 it('lists a DUPLICATED trip beside its original', () => {
   const trip = { tripId: 't1', scheduleRelationship: TripRelationship.DUPLICATED };
   const updates = [{ trip, tripProperties: { tripId: 'copy' }, stopTimeUpdate: ADDED_STOPS }];

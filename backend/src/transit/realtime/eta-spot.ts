@@ -131,6 +131,7 @@ function createTripUpdate(
     delaySeconds: null,
     // A following trip has not started, so none of its stops is passed.
     startsAtNextStop: scheduleNumber === vehicle.scheduleNumber,
+    endsAtFinalStop: false,
     stopUpdates: createStopUpdates(conversion, predictions, stops),
     vehicleId: vehicle.equipmentID,
     updatedAtMs: Math.min(vehicle.receiveTime, fetchedAtMs),

@@ -99,6 +99,7 @@ function readTripUpdate(
   const relationship = TRIP_RELATIONSHIPS[update.trip.scheduleRelationship ?? 0] ?? 'scheduled';
   // A DUPLICATED trip has its own id in tripProperties; its descriptor names the original.
   const addedTripId = update.tripProperties?.tripId || reference.tripId || entityId;
+  const stopUpdates = (update.stopTimeUpdate ?? []).map(readStopUpdate);
   return {
     ...reference,
     tripId: relationship === 'added' ? addedTripId : reference.tripId,
@@ -106,7 +107,11 @@ function readTripUpdate(
     headsign: update.tripProperties?.tripHeadsign || null,
     delaySeconds: getOptionalNumber(update, 'delay'),
     startsAtNextStop: false,
-    stopUpdates: (update.stopTimeUpdate ?? []).map(readStopUpdate),
+    // NEW requires every stop. BART and Caltrain, which omit the final one, send no stop_sequence.
+    endsAtFinalStop:
+      update.trip.scheduleRelationship === TripRelationship.NEW ||
+      stopUpdates.some(({ stopSequence }) => stopSequence !== null),
+    stopUpdates,
     vehicleId: update.vehicle?.id || null,
     updatedAtMs: Math.min(getTimeMs(update.timestamp) ?? feedTimeMs, feedTimeMs),
   };

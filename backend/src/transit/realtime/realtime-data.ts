@@ -32,6 +32,8 @@ export interface TripUpdate extends TripReference {
   delaySeconds: number | null;
   /** True when the first stop update is known to be for the vehicle's next stop. */
   startsAtNextStop: boolean;
+  /** True when the last stop update of an added trip is known to be for its final stop. */
+  endsAtFinalStop: boolean;
   stopUpdates: StopUpdate[];
   vehicleId: string | null;
   updatedAtMs: number;

@@ -31,6 +31,10 @@ describe('a table imports with', () => {
       'space-padded quoted headers',
       [' "' + HEADER.replaceAll(',', '", "') + '"', ...ROWS].join('\n'),
     ],
+    [
+      'space-padded quoted values',
+      [HEADER, ...ROWS].map((row) => `"${row.replaceAll(',', '", "')}"`).join('\r\n'),
+    ],
     ['mixed line endings and empty lines', `${HEADER}\r\n${ROWS[0]}\n\r\n${ROWS[1]}\r\n,,,,\n`],
     ['one-digit hours', [HEADER, ...ROWS].join('\n').replaceAll('08:', '8:')],
     ['rows out of order', [HEADER, ...ROWS.toReversed()].join('\n')],

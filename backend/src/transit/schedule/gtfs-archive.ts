@@ -83,8 +83,10 @@ export function readTable<Column extends string>(
     handleRow(row);
   }
 
-  // TextDecoder drops a BOM, and trimming drops the CR of a CRLF, so line endings may be mixed.
-  Papa.parse<string[]>(new TextDecoder().decode(bytes), {
+  // TextDecoder drops a BOM. The parser recognizes an opening quote only right after a comma.
+  const text = new TextDecoder().decode(bytes).replace(/, +"/g, ',"');
+  // Trimming drops the CR of a CRLF, so line endings may be mixed.
+  Papa.parse<string[]>(text, {
     delimiter: ',',
     newline: '\n',
     step: ({ data }) => handleCells(data),
