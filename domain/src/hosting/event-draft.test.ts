@@ -5,12 +5,15 @@ import { addMilliseconds, DAY_MS } from '../time/durations';
 import { eventDetailsSchema } from './event-details';
 import {
   createEditDraft,
+  createNewDraft,
   eventDraftSchema,
   getDetailsInput,
   isDraftChanged,
   rebaseDraft,
+  refreshDefaultTimes,
   type EventFormValues,
 } from './event-draft';
+import { getDefaultTimes } from './event-times';
 import { describeConflict, validateForm } from './form-errors';
 
 const event = buildEvent({ rsvpCount: 14 });
@@ -101,5 +104,23 @@ describe('a draft', () => {
   it('names the fields that a save would replace', () => {
     const latestEvent = { ...event, title: 'Theirs', description: 'Theirs' };
     expect(describeConflict(editedDraft, latestEvent)).toContain('replaces their title with yours');
+  });
+});
+
+describe('refreshDefaultTimes', () => {
+  const newDraft = createNewDraft('new', TEST_NOW);
+  const nextWeek = addMilliseconds(TEST_NOW, 7 * DAY_MS);
+
+  it('renews default times that have passed', () => {
+    expect(refreshDefaultTimes(newDraft, nextWeek).values.times).toEqual(getDefaultTimes(nextWeek));
+  });
+
+  it('keeps times that the host picked', () => {
+    const pickedDraft = { ...newDraft, values: { ...newDraft.values, ...getTimes(DAY_MS) } };
+    expect(refreshDefaultTimes(pickedDraft, nextWeek)).toBe(pickedDraft);
+  });
+
+  it('keeps the times of a published event', () => {
+    expect(refreshDefaultTimes(draft, nextWeek)).toBe(draft);
   });
 });

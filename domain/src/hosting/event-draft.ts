@@ -90,6 +90,16 @@ export function isDraftChanged({ baseValues, values }: EventDraft): boolean {
   return getChangedFields(baseValues, values).length > 0;
 }
 
+/** Gives a new event's stored draft fresh default times when its untouched ones have begun. */
+export function refreshDefaultTimes(draft: EventDraft, now: Date): EventDraft {
+  const { baseRevision, baseValues, values } = draft;
+  const hasDefaultTimes =
+    baseRevision === 0 && !getChangedFields(baseValues, values).includes('times');
+  if (!hasDefaultTimes || values.times.startAt > now) return draft;
+  const times = getDefaultTimes(now);
+  return { ...draft, baseValues: { ...baseValues, times }, values: { ...values, times } };
+}
+
 /** Moves `draft` onto a newer revision: the fields edited in it stay, the others follow `event`. */
 export function rebaseDraft(draft: EventDraft, event: CampusEvent): EventDraft {
   const latestDraft = createEditDraft(event);

@@ -15,16 +15,29 @@ interface InviteFieldProps {
   buttonLabel: string;
   coHostCount: number;
   action: Action<[email: string]>;
+  /** Adds a Done button, which first submits an address that is still in the field. */
+  onDone?(): void;
 }
 
-export function InviteField({ buttonLabel, coHostCount, action }: InviteFieldProps): ReactElement {
+export function InviteField({
+  buttonLabel,
+  coHostCount,
+  action,
+  onDone,
+}: InviteFieldProps): ReactElement {
   const [text, setText] = useState('');
   const [formatError, setFormatError] = useState<string>();
 
-  async function submitAddress(): Promise<void> {
+  async function submitAddress(): Promise<boolean> {
     const { data: email, error } = inviteeEmailSchema.safeParse(text);
     setFormatError(error?.issues[0]?.message);
-    if (email && (await action.run(email))) setText('');
+    const isSubmitted = email !== undefined && (await action.run(email));
+    if (isSubmitted) setText('');
+    return isSubmitted;
+  }
+
+  async function submitAndClose(): Promise<void> {
+    if (text.trim() === '' || (await submitAddress())) onDone?.();
   }
 
   function changeText(nextText: string): void {
@@ -33,13 +46,17 @@ export function InviteField({ buttonLabel, coHostCount, action }: InviteFieldPro
     action.clearError();
   }
 
+  const doneButton = onDone && <Button label="Done" onPress={submitAndClose} />;
   if (coHostCount >= MAX_CO_HOST_COUNT) {
     return (
-      <Banner
-        tone="brand"
-        icon="people-outline"
-        message={`All ${MAX_CO_HOST_COUNT} co-host spots are taken`}
-      />
+      <>
+        <Banner
+          tone="brand"
+          icon="people-outline"
+          message={`All ${MAX_CO_HOST_COUNT} co-host spots are taken`}
+        />
+        {doneButton}
+      </>
     );
   }
   return (
@@ -64,6 +81,7 @@ export function InviteField({ buttonLabel, coHostCount, action }: InviteFieldPro
         isPending={action.isPending}
         onPress={submitAddress}
       />
+      {doneButton}
     </View>
   );
 }

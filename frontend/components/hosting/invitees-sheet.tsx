@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useFindInvitee } from '../../hooks/hosting/use-co-hosts';
 import { AppText } from '../ui/app-text';
 import { Avatar } from '../ui/avatar';
-import { Button } from '../ui/button';
 import { IconButton } from '../ui/icon-button';
 import { ListRow } from '../ui/list-row';
 import { Sheet } from '../ui/sheet';
@@ -44,8 +43,12 @@ export function InviteesSheet({ invitees, onChange, onClose }: InviteesSheetProp
           }
         />
       ))}
-      <InviteField buttonLabel="Add co-host" coHostCount={invitees.length} action={findInvitee} />
-      <Button label="Done" onPress={onClose} />
+      <InviteField
+        buttonLabel="Add co-host"
+        coHostCount={invitees.length}
+        action={findInvitee}
+        onDone={onClose}
+      />
     </Sheet>
   );
 }

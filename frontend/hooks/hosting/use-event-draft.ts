@@ -1,18 +1,22 @@
-import type { CampusEvent } from '@quadhop/domain/events/event';
+import { eventSchema, type CampusEvent } from '@quadhop/domain/events/event';
 import {
   createEditDraft,
   createNewDraft,
   isDraftChanged,
+  refreshDefaultTimes,
   type EventDraft,
 } from '@quadhop/domain/hosting/event-draft';
 import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
 
 import { EVENT_DRAFTS, findDraft, putDraft, removeDraft } from '../../stores/hosting-drafts';
+import { useLiveDocument } from '../use-live-data';
 import { useServices } from '../use-services';
 import { useSession } from '../use-session';
 
 interface EventDraftState {
   draft: EventDraft;
+  /** The event that an earlier visit published from this draft, when the response was lost. */
+  publishedEvent: CampusEvent | null;
   setDraft: Dispatch<SetStateAction<EventDraft>>;
   /** Starts over from `event`, or from an empty form. */
   resetDraft(): void;
@@ -33,7 +37,14 @@ export function useEventDraft(event: CampusEvent | null): EventDraftState {
     return findDraft(store.getState(), event?.id ?? null);
   }
 
-  const [draft, setDraft] = useState(() => getStoredDraft() ?? createDraft());
+  const [restoredDraft] = useState(getStoredDraft);
+  const [draft, setDraft] = useState(() =>
+    restoredDraft ? refreshDefaultTimes(restoredDraft, new Date()) : createDraft(),
+  );
+  const mayBePublished = event === null && draft.eventId === restoredDraft?.eventId;
+  const publishedEvent = useLiveDocument(
+    mayBePublished ? { collection: 'events', id: draft.eventId, schema: eventSchema } : null,
+  );
 
   useEffect(() => {
     const drafts = store.getState();
@@ -49,6 +60,7 @@ export function useEventDraft(event: CampusEvent | null): EventDraftState {
 
   return {
     draft,
+    publishedEvent: publishedEvent.data ?? null,
     setDraft,
     removeStoredDraft,
     hasStoredDraft: () => getStoredDraft() !== undefined,

@@ -34,6 +34,8 @@ export interface EventForm {
   values: EventFormValues;
   errors: FormErrors;
   flyerUpload: ImageUpload;
+  /** The event that this new draft already published, and that a submit would change. */
+  publishedEvent: CampusEvent | null;
   isChanged: boolean;
   isSaving: boolean;
   setValues(changes: Partial<EventFormValues>): void;
@@ -51,7 +53,8 @@ export function useEventForm(
 ): EventForm {
   const { functions, system } = useServices();
   const now = useNow();
-  const { draft, setDraft, resetDraft, removeStoredDraft, hasStoredDraft } = useEventDraft(event);
+  const { draft, publishedEvent, setDraft, resetDraft, removeStoredDraft, hasStoredDraft } =
+    useEventDraft(event);
   const { eventId, values } = draft;
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [refusalErrors, setRefusalErrors] = useState<FormErrors>({});
@@ -126,6 +129,8 @@ export function useEventForm(
       ...refusalErrors,
     },
     flyerUpload,
+    // After a submit, the event can be the one that this visit is publishing.
+    publishedEvent: isSubmitted ? null : publishedEvent,
     isChanged: isDraftChanged(draft),
     isSaving: save.isPending,
     setValues,

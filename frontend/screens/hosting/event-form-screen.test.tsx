@@ -155,6 +155,15 @@ describe('a new event', () => {
     expect(screen.getByText('We couldn’t invite Femi')).toBeOnTheScreen();
   });
 
+  it('invites an address that is still in the field at Done', async () => {
+    services.functions.setHandler(findInviteeContract, () => ({ displayName: 'Femi' }));
+    await fillForm();
+    await pressButton(/^Co-hosts/);
+    typeText('Their university e-mail', 'femi@stanford.edu');
+    await pressButton('Done');
+    expect(screen.getByRole('button', { name: /^Co-hosts, 1 person/ })).toBeOnTheScreen();
+  });
+
   it('is not published without a flyer whose upload failed', async () => {
     jest
       .mocked(services.mediaStore.upload)
@@ -194,6 +203,19 @@ describe('a new event', () => {
     await pressButton('Publish');
     const [firstRequest] = getSaveRequests();
     expect(getSaveRequests()).toEqual([firstRequest, firstRequest]);
+  });
+
+  it('offers a new event in place of a draft that a lost response published', async () => {
+    services.functions.setHandler(saveEventContract, ({ eventId }) => {
+      services.database.setDocuments('events', [buildEvent({ id: eventId })]);
+      throw new AppError('unreachable', 'test');
+    });
+    await fillForm();
+    await pressButton('Publish');
+    screen.unmount();
+    await renderApp(services, { screen: 'EventForm' });
+    await pressButton('Start a new event');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
   });
 
   it('leaves no draft once it is published', async () => {

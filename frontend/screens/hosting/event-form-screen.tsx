@@ -107,6 +107,21 @@ function EventEditor({
       {!isOnline && (
         <Banner icon="cloud-offline-outline" message="Offline" detail={texts.offline} />
       )}
+      {form.publishedEvent && (
+        <>
+          <Banner
+            icon="alert-circle-outline"
+            message="This draft was already published"
+            detail={`Publishing it again changes “${form.publishedEvent.title}”.`}
+          />
+          <Button
+            label="Start a new event"
+            variant="secondary"
+            size="small"
+            onPress={form.discardChanges}
+          />
+        </>
+      )}
       <HeadlineFields form={form} />
       <VibeChips
         role="radio"
