@@ -1,3 +1,4 @@
+import { AppError } from '@quadhop/domain/errors/app-error';
 import type { Song } from '@quadhop/domain/events/event';
 import type { SongSearch } from '@quadhop/frontend/services/hosting/hosting-services';
 
@@ -30,6 +31,9 @@ const SONGS: Song[] = Object.entries(TITLES_BY_ARTIST).flatMap(([artist, titles]
 
 export const fakeSongSearch: SongSearch = {
   async search(query) {
+    // Only a browser defines `onLine`.
+    if (navigator.onLine === false)
+      throw new AppError('songSearchFailed', 'the browser is offline');
     const words = query.toLowerCase().split(/\s+/);
     return SONGS.filter(({ title, artist }) =>
       words.every((word) => `${title} ${artist}`.toLowerCase().includes(word)),

@@ -1,13 +1,14 @@
-import { getDevServerUrl, getFunctionsUrl, getSharePageUrl } from '@quadhop/dev/addresses';
+import { getDevServerUrl, getFunctionsUrl, getSharePageUrl, PORTS } from '@quadhop/dev/addresses';
 import { FLYER_WIDTHS, getFlyerPath } from '@quadhop/dev/sample-data/flyers/render-flyer';
 import { getInviteId } from '@quadhop/domain/hosting/co-host-invite';
 import { addDays, getLocalDate } from '@quadhop/domain/time/campus-time';
-import type { Route } from '@playwright/test';
+import { buildClub } from '@quadhop/domain/testing/community-builders';
+import type { Page, Route } from '@playwright/test';
 
 import { openApp, openTab } from '../support/app';
-import { createMember, db, seedDocument } from '../support/backend';
+import { createMember, createUniqueId, db, seedDocument } from '../support/backend';
 import { captureScreen } from '../support/capture-screen';
-import { failNextCall, goOffline } from '../support/device';
+import { failNextCall, goOffline, loseNextResponse } from '../support/device';
 import {
   addFlyer,
   getButton,
@@ -28,6 +29,11 @@ const WITH_VARIANTS = { hasLayoutVariants: true };
 async function seedInvite(eventId: string, inviteeId: string, status = 'pending'): Promise<void> {
   const id = getInviteId(eventId, inviteeId);
   await seedDocument('coHostInvites', { id, eventId, inviteeId, status, createdAt: new Date() });
+}
+
+/** Leaves every later Firestore request unanswered. */
+async function stallDatabase(page: Page): Promise<void> {
+  await page.route(`**:${PORTS.firestore}/**`, () => undefined);
 }
 
 test('event form', async ({ page, host }) => {
@@ -97,6 +103,64 @@ test('event form pickers', async ({ page, host }) => {
   await goOffline(page);
   await page.getByText(/Publishing needs a connection/).waitFor();
   await captureScreen(page, 'event-form-offline');
+});
+
+test('pickers loading and failing', async ({ page, host }) => {
+  await openNewEventForm(page, host);
+  await stallDatabase(page);
+  await getButton(page, /^Venue/).click();
+  await page.getByRole('progressbar', { name: 'Loading venues' }).waitFor();
+  await captureScreen(page, 'venue-picker-loading');
+  await goOffline(page);
+  await page.getByText('Venues didn’t load').waitFor();
+  await captureScreen(page, 'venue-picker-error');
+  await getButton(page.getByRole('dialog'), 'Close').click();
+
+  await getButton(page, /^Song/).click();
+  await getTextbox(page, 'Search Apple Music').fill('take five');
+  await page.getByText('Songs didn’t load').waitFor();
+  await captureScreen(page, 'song-picker-error');
+});
+
+test('hosting as a club', async ({ page, host }) => {
+  const id = createUniqueId('club');
+  await seedDocument('clubs', buildClub({ id, name: 'Astronomy Club', adminIds: [host.id] }));
+  await openNewEventForm(page, host);
+  await getButton(page, /^Host as/).click();
+  await captureScreen(page, 'host-as-menu');
+  await db.doc(`clubs/${id}`).delete();
+});
+
+test('a draft that a lost response published', async ({ page, host }) => {
+  await openNewEventForm(page, host);
+  await getTextbox(page, 'Title').fill('Rooftop stargazing');
+  await pickKnownVenue(page);
+  await loseNextResponse(page, 'saveEvent');
+  await getButton(page, 'Publish').click();
+  await page.getByText(/We can’t reach Quadhop/).waitFor();
+  await openNewEventForm(page, host);
+  await getButton(page, 'Start a new event').waitFor();
+  await captureScreen(page, 'event-form-already-published');
+});
+
+test('invitation lists loading and failing', async ({ page, host, createTemporaryEvent }) => {
+  const event = await createTemporaryEvent({ hostId: host.id });
+  await openApp(page, host, `/event/${event.id}`);
+  await getButton(page, 'Manage event').waitFor();
+  await stallDatabase(page);
+  await getButton(page, 'Co-hosts').click();
+  await page.getByRole('progressbar', { name: 'Loading invitations' }).waitFor();
+  await captureScreen(page, 'co-hosts-loading');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Back').click();
+
+  await openTab(page, 'Me');
+  await getButton(page, /^Invitations/).click();
+  await page.getByRole('progressbar', { name: 'Loading invitations' }).waitFor();
+  await captureScreen(page, 'invitations-loading');
+  await goOffline(page);
+  await page.getByText('Invitations didn’t load').waitFor();
+  await captureScreen(page, 'invitations-error');
 });
 
 test('managing an event', async ({ page, host, createTemporaryEvent }) => {
