@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import MapView from 'react-native-maps';
+import MapView, { type Details, type Region } from 'react-native-maps';
 
 import type { MapViewProps } from './map-view';
 import { GOOGLE_MAP_STYLES } from './map/google-map-style';
+import { getMarkerZIndex } from './map/marker-layout';
 import { fromLatLng, fromNativeRegion, toNativeRegion } from './map/native-coordinates';
 import { NativeImageMarker, NativePolyline, NativeVehicleMarker } from './map/native-features';
 
@@ -25,16 +26,31 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => toNativeRegion(camera));
-  // Google Maps throws when the camera or the padding is set before the map is ready.
-  const [isReady, setIsReady] = useState(false);
+  // Google Maps throws when the camera or the padding is set before the map is ready. It becomes
+  // ready again each time its screen returns, without the camera moves that were sent meanwhile.
+  const [readyCount, setReadyCount] = useState(0);
+  const isReady = readyCount > 0;
+  /** The last `camera`, or the region that the member has dragged to since. */
+  const targetRegionRef = useRef(initialRegion);
 
-  const moveCamera = useEffectEvent(() => {
-    const durationMs = isReducedMotion ? 0 : CAMERA_ANIMATION_MS;
-    mapRef.current?.animateToRegion(toNativeRegion(camera), durationMs);
+  const moveCamera = useEffectEvent((region: Region) => {
+    mapRef.current?.animateToRegion(region, isReducedMotion ? 0 : CAMERA_ANIMATION_MS);
   });
   useEffect(() => {
-    if (isReady) moveCamera();
-  }, [camera, isReady]);
+    targetRegionRef.current = toNativeRegion(camera);
+  }, [camera]);
+  useEffect(() => {
+    if (readyCount === 0) return;
+    const region = targetRegionRef.current;
+    // Android runs a frame's commands before its props, and a new `mapPadding` cancels the move.
+    const frameId = requestAnimationFrame(() => moveCamera(region));
+    return () => cancelAnimationFrame(frameId);
+  }, [camera, readyCount]);
+
+  function handleRegionChange(region: Region, { isGesture }: Details): void {
+    if (isGesture) targetRegionRef.current = region;
+    onRegionChange?.(fromNativeRegion(region));
+  }
 
   return (
     <MapView
@@ -55,9 +71,9 @@ export function NativeMapView({
       // Vehicle headings are drawn relative to north.
       rotateEnabled={false}
       pitchEnabled={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={() => setReadyCount((count) => count + 1)}
       onPress={(event) => onPress?.(fromLatLng(event.nativeEvent.coordinate))}
-      onRegionChangeComplete={(region) => onRegionChange?.(fromNativeRegion(region))}
+      onRegionChangeComplete={handleRegionChange}
     >
       {polylines.map((polyline) => (
         // Apple Maps stacks lines in the order added, so a new emphasis adds the line again.
@@ -65,7 +81,12 @@ export function NativeMapView({
       ))}
       {markers.map((marker) =>
         marker.kind === 'image' ? (
-          <NativeImageMarker key={marker.id} {...marker} onPress={onMarkerPress} />
+          // Google Maps reads `zIndex` only when the marker is created.
+          <NativeImageMarker
+            key={`${marker.id}:${getMarkerZIndex(marker)}`}
+            {...marker}
+            onPress={onMarkerPress}
+          />
         ) : (
           <NativeVehicleMarker
             key={marker.id}

@@ -29,11 +29,12 @@ export function getMarkerLayout(marker: MapMarker): MarkerLayout {
   return marker.kind === 'image' ? getIconLayout(marker.icon) : CENTERED_LAYOUT;
 }
 
-/** From the bottom: the highlight, stops, venues, stations and the selected stop, pins, vehicles. */
+/** From the bottom: the highlight, stops, venues, stations, pins, the selected stop, vehicles. */
 export function getMarkerZIndex(marker: MapMarker): number {
-  if (marker.kind === 'vehicle') return 5;
+  if (marker.kind === 'vehicle') return 6;
+  if (marker.icon === 'stop-selected') return 5;
   if (isPinIcon(marker.icon)) return 4;
-  if (marker.icon === 'station' || marker.icon === 'stop-selected') return 3;
+  if (marker.icon === 'station') return 3;
   if (marker.icon.startsWith('venue-')) return 2;
   return marker.icon === 'highlight' ? 0 : 1;
 }

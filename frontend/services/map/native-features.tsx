@@ -70,18 +70,17 @@ export const NativeVehicleMarker = memo(function NativeVehicleMarker({
     return () => clearTimeout(timer);
   }, [lat, lng, isAtRest, isReducedMotion]);
 
-  // Android redraws a tracked marker on every frame, so track only until a new icon is laid out.
-  const iconKey = [badgeText, color, bearing, isStale].join();
-  const [drawnIconKey, setDrawnIconKey] = useState<string | null>(null);
+  // Android shows a bitmap of the view. Replacing the view instead would flash the default pin.
+  useEffect(() => markerRef.current?.redraw(), [badgeText, color, bearing, isStale]);
 
   return (
     <Marker
       {...getCommonProps(marker, onPress)}
       ref={markerRef}
       coordinate={toLatLng(isReducedMotion ? marker : restPosition)}
-      tracksViewChanges={drawnIconKey !== iconKey}
+      tracksViewChanges={false}
     >
-      <View key={iconKey} collapsable={false} onLayout={() => setDrawnIconKey(iconKey)}>
+      <View collapsable={false}>
         <VehicleIcon badgeText={badgeText} color={color} bearing={bearing} isStale={isStale} />
       </View>
     </Marker>
