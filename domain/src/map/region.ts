@@ -13,7 +13,7 @@ export interface MapRegion extends Coordinates {
   lngDelta: number;
 }
 
-export type BoundingBox = [west: number, south: number, east: number, north: number];
+type BoundingBox = [west: number, south: number, east: number, north: number];
 
 export const CAMPUS_REGION: MapRegion = { ...CAMPUS.center, latDelta: 0.008, lngDelta: 0.0125 };
 
