@@ -10,9 +10,21 @@ describe('getRouteBadge', () => {
     ['1050A', '1050A'],
     ['Local Weekday', 'LOC'],
     ['Yellow-S', 'YEL'],
+    ['Green-N', 'GRE'],
+    ['Grey-N', 'GREY'],
     ['MC-HOL', 'MCH'],
   ])('writes %s as %s', (shortName, expectedText) => {
     expect(getRouteBadge(buildRoute({ shortName }), 'marguerite').text).toBe(expectedText);
+  });
+
+  it.each([
+    ['#FF0000', '#E50000', '#FFFFFF'],
+    ['#FFFF33', '#FFFF33', '#000000'],
+    ['#8C1515', '#8C1515', '#FFFFFF'],
+  ])('draws a %s route on %s with %s text', (routeColor, expectedColor, expectedTextColor) => {
+    const { color } = getRouteBadge(buildRoute({ color: routeColor }), 'bart');
+
+    expect([color, getBadgeTextColor(color)]).toEqual([expectedColor, expectedTextColor]);
   });
 
   it('names only the operator of an unknown route', () => {
