@@ -20,12 +20,15 @@ export function getLocatedEvents(events: CampusEvent[], now: Date): LocatedEvent
   return events.filter((event) => !hasEventEnded(event, now)).filter(hasCoordinates);
 }
 
+/** Keeps the order of `events` otherwise. Exhibitions would hide what is about to start. */
+export function sortAllDayLast(events: LocatedEvent[]): LocatedEvent[] {
+  return [...events].sort((first, second) => Number(first.isAllDay) - Number(second.isAllDay));
+}
+
 /** Includes the events in progress that started on an earlier date. All-day events come last. */
 export function getTodayEvents(events: LocatedEvent[], now: Date): LocatedEvent[] {
   const { endAt } = getDayWindow(getLocalDate(now));
-  return events
-    .filter((event) => event.startAt < endAt)
-    .sort((first, second) => Number(first.isAllDay) - Number(second.isAllDay));
+  return sortAllDayLast(events.filter((event) => event.startAt < endAt));
 }
 
 export function filterByIds<T extends { id: string }>(items: T[], ids: readonly string[]): T[] {

@@ -2,7 +2,7 @@ import { buildEvent, buildVenue } from '@quadhop/domain/testing/builders';
 import { getPointNorth } from '@quadhop/domain/testing/map-builders';
 import type { CampusEvent } from '@quadhop/domain/events/event';
 import type { Venue } from '@quadhop/domain/venues/venue';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createMapFixture,
@@ -105,6 +105,38 @@ describe('events', () => {
     await pressControl('button', /^Jazz Under the Oaks/);
 
     expect(screen.getByRole('heading', { name: 'Get there' })).toBeOnTheScreen();
+  });
+
+  describe('that last all day', () => {
+    const exhibition = buildEvent({
+      id: 'exhibition',
+      title: 'Early maps',
+      isAllDay: true,
+      startAt: new Date('2027-01-15T00:00:00-08:00'),
+      endAt: new Date('2027-01-16T00:00:00-08:00'),
+    });
+    const documents = { events: [exhibition, buildEvent({ id: 'tonight' })] };
+    const expectedTitles = ['Jazz Under the Oaks', 'Early maps'];
+    const getTitles = () =>
+      screen.getAllByText(/^(Jazz Under|Early maps)/).map((text) => text.props.children);
+
+    it("come last in today's list", async () => {
+      await renderMap(createMapFixture({}, { documents }));
+      fireEvent(screen.getByLabelText('Search stops, routes and venues'), 'focus');
+
+      await pressControl('button', 'Today’s events');
+
+      expect(getTitles()).toEqual(expectedTitles);
+    });
+
+    it("come last in a pin's list", async () => {
+      const fixture = createMapFixture({}, { documents });
+      await renderMap(fixture);
+
+      await pressMarker(fixture, 'event:tonight');
+
+      expect(getTitles()).toEqual(expectedTitles);
+    });
   });
 
   it('pins a later event that the eventId parameter names', async () => {

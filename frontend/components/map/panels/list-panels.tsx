@@ -1,5 +1,5 @@
 import { formatCount } from '@quadhop/domain/format-count';
-import { filterByIds } from '@quadhop/domain/map/map-data';
+import { filterByIds, sortAllDayLast } from '@quadhop/domain/map/map-data';
 import { getNearest } from '@quadhop/domain/map/nearby';
 import { findRoute } from '@quadhop/domain/map/network-index';
 import { OPERATOR_IDS, OPERATORS } from '@quadhop/domain/transit/operators';
@@ -67,7 +67,9 @@ export function VenuesPanel({ venueIds }: { venueIds: string[] | null }): ReactE
 
 export function EventsPanel({ eventIds }: { eventIds: string[] | null }): ReactElement {
   const { events, eventsState, venues, layerStops } = useMapModel();
-  const listedEvents = eventIds ? filterByIds(events, eventIds) : eventsState.todayEvents;
+  const listedEvents = eventIds
+    ? sortAllDayLast(filterByIds(events, eventIds))
+    : eventsState.todayEvents;
   const [firstEvent] = listedEvents;
   const listTitle = eventIds ? 'Events here' : 'Today’s events';
   if (!firstEvent) {
