@@ -19,6 +19,9 @@ import { VehiclePanel } from './panels/vehicle-panel';
 import { VenuePanel } from './panels/venue-panel';
 import type { SheetHeights } from './sheet-heights';
 
+/** Without it, the sheet takes horizontal drags from the chip rows on Android. */
+const VERTICAL_DRAG_THRESHOLDS: [number, number] = [-8, 8];
+
 function SelectionPanel({ selection }: { selection: MapSelection }): ReactElement {
   switch (selection.kind) {
     case 'stop':
@@ -87,6 +90,7 @@ export function MapSheet({ heights, animatedTop }: MapSheetProps): ReactElement 
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       animateOnMount={false}
+      activeOffsetY={VERTICAL_DRAG_THRESHOLDS}
       animatedPosition={animatedTop}
       overrideReduceMotion={isReducedMotion ? ReduceMotion.Always : ReduceMotion.Never}
       // By default the sheet is one accessible element, which hides its content from VoiceOver.
@@ -98,7 +102,7 @@ export function MapSheet({ heights, animatedTop }: MapSheetProps): ReactElement 
       backgroundStyle={styles.background}
       onChange={handleChange}
     >
-      <View testID="map-sheet" style={styles.content}>
+      <View testID="map-sheet" onAccessibilityEscape={actions.goBack} style={styles.content}>
         {selection ? (
           <SelectionPanel key={JSON.stringify(selection)} selection={selection} />
         ) : (

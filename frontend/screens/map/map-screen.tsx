@@ -54,15 +54,22 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
             onRegionChange={setRegion}
           />
         </View>
-        <View testID="map-overlay" style={[styles.overlay, { top: insets.top }]}>
-          <LayerControls />
-          <TransitBanner />
+        <View
+          accessibilityElementsHidden={isMapHidden}
+          importantForAccessibility={isMapHidden ? 'no-hide-descendants' : 'auto'}
+          collapsable={false}
+          style={[StyleSheet.absoluteFill, styles.controls]}
+        >
+          <View testID="map-overlay" style={[styles.overlay, { top: insets.top }]}>
+            <LayerControls />
+            <TransitBanner />
+          </View>
+          <LocateButton
+            sheetTop={sheetTop}
+            minSheetTop={height - sheetHeights.half}
+            onPress={locateMember}
+          />
         </View>
-        <LocateButton
-          sheetTop={sheetTop}
-          minSheetTop={height - sheetHeights.half}
-          onPress={locateMember}
-        />
         <MapSheet heights={sheetHeights} animatedTop={sheetTop} />
       </View>
     </MapModelContext>
@@ -71,5 +78,6 @@ export function MapScreen({ route }: BottomTabScreenProps<TabRoutes, 'Map'>): Re
 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
+  controls: { pointerEvents: 'box-none' },
   overlay: { position: 'absolute', left: 0, right: 0, gap: SPACING.xs, pointerEvents: 'box-none' },
 });
