@@ -6,7 +6,7 @@ import {
   getTripStopTimesContract,
 } from '@quadhop/domain/transit/contracts';
 import type { TransitNetwork } from '@quadhop/domain/transit/network';
-import type { OperatorSnapshot } from '@quadhop/domain/transit/snapshot';
+import type { AvailableOperator, OperatorSnapshot } from '@quadhop/domain/transit/snapshot';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { MapViewProps } from '../services/map-view';
@@ -86,6 +86,14 @@ export function getMarkerIds(fixture: MapFixture): MapMarker['id'][] {
 export async function pressMarker(fixture: MapFixture, markerId: string): Promise<void> {
   act(() => getMapProps(fixture).onMarkerPress?.(markerId));
   await advanceTime(0);
+}
+
+/** Renders the map and opens The Oval, whose operator's snapshot takes `overrides`. */
+export async function openStop(overrides: Partial<AvailableOperator> = {}): Promise<MapFixture> {
+  const fixture = createMapFixture({ operators: [buildOperator(overrides)] });
+  await renderMap(fixture);
+  await pressMarker(fixture, 'stop:marguerite:oval');
+  return fixture;
 }
 
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {

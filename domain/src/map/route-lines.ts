@@ -19,6 +19,13 @@ export interface RouteLine extends Omit<MapPolyline, 'emphasis'> {
   lane: number;
 }
 
+/** Returns one line, or none when `encodedPath` is empty. */
+function createLines(id: string, encodedPath: string, color: string, lane: number): RouteLine[] {
+  const points = decodePath(encodedPath);
+  const region = getEnclosingRegion(points);
+  return region ? [{ id, color, points, region, lane }] : [];
+}
+
 /** Routes that share a stop get different lanes, for as long as lanes are left. */
 export function getRouteLines(routes: TransitRoute[]): RouteLine[] {
   const lanesByStopId = new Map<string, number[]>();
@@ -29,13 +36,9 @@ export function getRouteLines(routes: TransitRoute[]): RouteLine[] {
     for (const stopId of stopIds) {
       lanesByStopId.set(stopId, [...(lanesByStopId.get(stopId) ?? []), lane]);
     }
-    return route.variants.flatMap((variant, index) => {
-      const points = decodePath(variant.encodedPath);
-      const region = getEnclosingRegion(points);
-      return region
-        ? [{ id: `${route.id}:${index}`, color: route.color, points, region, lane }]
-        : [];
-    });
+    return route.variants.flatMap((variant, index) =>
+      createLines(`${route.id}:${index}`, variant.encodedPath, route.color, lane),
+    );
   });
 }
 
@@ -48,6 +51,11 @@ export function shiftToLane(line: RouteLine, zoom: number): RouteLine {
   const latShift = line.lane * LANE_SHIFT_POINTS.north * degreesPerPoint * latScale;
   const points = line.points.map(({ lat, lng }) => ({ lat: lat + latShift, lng: lng + lngShift }));
   return { ...line, points };
+}
+
+/** Returns the line that one trip follows, which can be a branch or a part of its route. */
+export function getTripLines(encodedPath: string, route: TransitRoute): RouteLine[] {
+  return createLines(`${route.id}:trip`, encodedPath, route.color, 0);
 }
 
 /** Returns the lines that reach into `region`. `selectedLines` replace theirs, and come last. */

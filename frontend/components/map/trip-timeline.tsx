@@ -4,7 +4,7 @@ import { describeTrip } from '@quadhop/domain/map/network-index';
 import { getDisplayStatus } from '@quadhop/domain/transit/freshness';
 import type { OperatorId } from '@quadhop/domain/transit/operators';
 import type { TripDetail } from '@quadhop/domain/transit/trip';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useMapModel } from '../../hooks/map/use-map-model';
 import type { TripState } from '../../hooks/map/use-trip-detail';
@@ -23,8 +23,13 @@ interface TripStopsProps {
 
 /** The stops before the member's own are folded away at first. */
 function TripStops({ operatorId, trip }: TripStopsProps): ReactElement {
-  const { network, selectedStop, now } = useMapModel();
+  const { network, selectedStop, now, setTripPath } = useMapModel();
   const [isExpanded, setIsExpanded] = useState(false);
+
+  useEffect(() => {
+    setTripPath(trip.encodedPath);
+    return () => setTripPath(null);
+  }, [trip.encodedPath, setTripPath]);
 
   const entries = trip.stopTimes
     .filter((stopTime) => isUpcoming(stopTime, now))

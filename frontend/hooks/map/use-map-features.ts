@@ -8,7 +8,12 @@ import {
 } from '@quadhop/domain/map/marker-selection';
 import { getRouteStops } from '@quadhop/domain/map/network-index';
 import { getZoomLevel, scaleRegion, type MapRegion } from '@quadhop/domain/map/region';
-import { getRouteLines, selectPolylines, shiftToLane } from '@quadhop/domain/map/route-lines';
+import {
+  getRouteLines,
+  getTripLines,
+  selectPolylines,
+  shiftToLane,
+} from '@quadhop/domain/map/route-lines';
 import { getSelectedItems } from '@quadhop/domain/map/selection-features';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 
@@ -25,7 +30,7 @@ export interface MapFeatures {
 }
 
 function usePolylines(
-  { network, layers, selectedRoute }: MapModel,
+  { network, layers, selectedRoute, tripPath }: MapModel,
   mountedRegion: MapRegion,
   roundedZoom: number,
 ): MapPolyline[] {
@@ -37,10 +42,10 @@ function usePolylines(
     () => lines.map((line) => shiftToLane(line, roundedZoom)),
     [lines, roundedZoom],
   );
-  const selectedLines = useMemo(
-    () => getRouteLines(selectedRoute ? [selectedRoute] : []),
-    [selectedRoute],
-  );
+  const selectedLines = useMemo(() => {
+    if (!selectedRoute) return [];
+    return tripPath ? getTripLines(tripPath, selectedRoute) : getRouteLines([selectedRoute]);
+  }, [selectedRoute, tripPath]);
   return useMemo(
     () => selectPolylines(shiftedLines, selectedLines, mountedRegion),
     [shiftedLines, selectedLines, mountedRegion],

@@ -14,7 +14,7 @@ import {
 import type { TransitRoute, TransitStop } from '@quadhop/domain/transit/network';
 import { OPERATOR_IDS } from '@quadhop/domain/transit/operators';
 import type { Venue } from '@quadhop/domain/venues/venue';
-import { createContext, use, useMemo } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 
 import type { MapTabParams } from '../../navigation/map-screens';
 import { useVenues } from '../use-directory';
@@ -45,6 +45,9 @@ export interface MapModel extends MapData, MapSelectionState {
   selectedRoute: TransitRoute | undefined;
   /** The selected stop, the stop of a selected departure, or a selected route's nearest stop. */
   selectedStop: TransitStop | undefined;
+  /** The encoded line of the selected departure's or vehicle's trip, once its panel has loaded it. */
+  tripPath: string | null;
+  setTripPath(tripPath: string | null): void;
   transit: LiveTransitState;
   networkState: TransitNetworkState;
   venuesState: LiveData<Venue[]>;
@@ -71,6 +74,7 @@ export function useCreateMapModel(params: MapTabParams | undefined, region: MapR
   const eventsState = useMapEvents(selection);
   const { layers } = useMapLayers();
   const { savedStops } = useSavedStops(network);
+  const [tripPath, setTripPath] = useState<string | null>(null);
 
   const origin = getSearchOrigin(location, region);
   const layerStops = useMemo(
@@ -105,6 +109,8 @@ export function useCreateMapModel(params: MapTabParams | undefined, region: MapR
     nearbyStops,
     selectedRoute,
     selectedStop,
+    tripPath: selection?.kind === 'route' ? null : tripPath,
+    setTripPath,
     network,
     // A vehicle has no badge until the routes have loaded.
     vehicles: network.routes.length > 0 ? getVehicles(transit.live, now) : [],

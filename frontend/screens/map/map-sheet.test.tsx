@@ -1,40 +1,25 @@
-import { AppError } from '@quadhop/domain/errors/app-error';
 import { MAX_SAVED_STOP_COUNT } from '@quadhop/domain/map/sheet-stops';
 import {
   buildArrival,
   buildNetwork,
-  buildOperator,
   buildStop,
   getPointNorth,
   getTimeInMinutes,
   OVAL_STOP,
 } from '@quadhop/domain/testing/map-builders';
 import { MINUTE_MS } from '@quadhop/domain/time/durations';
-import { getTripStopTimesContract } from '@quadhop/domain/transit/contracts';
-import type { AvailableOperator } from '@quadhop/domain/transit/snapshot';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { STORAGE_FORMAT_VERSION } from '../../stores/member-storage';
 import {
   createMapFixture,
-  getMapProps,
-  getSheet,
+  openStop,
   pressControl,
   pressMarker,
   renderMap,
 } from '../../testing/map-fixture';
 import { advanceTime } from '../../testing/render-app';
-
-const DEPARTURE_NAME = /^Marguerite P to Palo Alto Transit Center/;
-const LAST_STOP_NAME = 'Palo Alto Transit Center, 6:50 PM, in 9 minutes, Live';
-
-async function openStop(overrides: Partial<AvailableOperator> = {}) {
-  const fixture = createMapFixture({ operators: [buildOperator(overrides)] });
-  await renderMap(fixture);
-  await pressMarker(fixture, 'stop:marguerite:oval');
-  return fixture;
-}
 
 function search(searchText: string) {
   fireEvent.changeText(screen.getByLabelText('Search stops, routes and venues'), searchText);
@@ -184,73 +169,20 @@ describe('a stop', () => {
   });
 });
 
-describe('a departure, vehicle or route', () => {
-  it("highlights a departure's line", async () => {
-    const fixture = await openStop();
-
-    await pressControl('button', DEPARTURE_NAME);
-
-    expect(getMapProps(fixture).polylines).toMatchObject([{ emphasis: 'highlighted' }]);
-  });
-
-  it("lists a departure's upcoming stops", async () => {
-    await openStop();
-
-    await pressControl('button', DEPARTURE_NAME);
-
-    expect(screen.getByRole('button', { name: LAST_STOP_NAME })).toBeOnTheScreen();
-  });
-
-  it('goes back from a departure to its stop', async () => {
-    await openStop();
-    await pressControl('button', DEPARTURE_NAME);
-
-    await pressControl('button', 'Back');
-
-    expect(screen.getByRole('heading', { name: 'The Oval' })).toBeOnTheScreen();
-  });
-
-  it("lists a vehicle's upcoming stops", async () => {
-    const fixture = createMapFixture();
-    await renderMap(fixture);
-
-    await pressMarker(fixture, 'vehicle:marguerite:bus-1');
-
-    expect(screen.getByRole('button', { name: LAST_STOP_NAME })).toBeOnTheScreen();
-  });
-
-  it("reaches a route's stop times and vehicles from the sheet alone", async () => {
+describe('with a screen reader', () => {
+  it('hides the controls that the expanded sheet covers', async () => {
     await renderMap(createMapFixture());
+
     fireEvent(screen.getByLabelText('Search stops, routes and venues'), 'focus');
-    await pressControl('button', 'All routes');
 
-    await pressControl('button', 'Palm Drive, Marguerite P');
-
-    expect(screen.getByRole('button', { name: LAST_STOP_NAME })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /bus .* Nearest stop: The Oval/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('checkbox', { name: 'Caltrain' })).toBeNull();
   });
 
-  it("lists a route's stops without times when nothing runs", async () => {
-    await openStop({ arrivals: [] });
+  it('closes a panel on the escape gesture', async () => {
+    await openStop();
 
-    await pressControl('button', 'Palm Drive, Marguerite P');
+    fireEvent(screen.getByTestId('map-sheet'), 'accessibilityEscape');
 
-    expect(screen.getByLabelText('Palo Alto Transit Center')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['arrivalsUnavailable', 'Arrivals unavailable'],
-    ['tripNotFound', 'This trip has ended.'],
-  ] as const)('removes the times when the server answers %s', async (code, expectedText) => {
-    const { services } = await openStop();
-    await pressControl('button', DEPARTURE_NAME);
-    services.functions.setHandler(getTripStopTimesContract, () => {
-      throw new AppError(code, 'refused by the test');
-    });
-
-    await advanceTime(10_000);
-
-    expect(getSheet().getByText(expectedText)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: LAST_STOP_NAME })).toBeNull();
+    expect(screen.getByLabelText('Search stops, routes and venues')).toBeOnTheScreen();
   });
 });
