@@ -24,6 +24,8 @@ test.each([
 test.each([
   ['Mon 9-5', '"9" is not a time'],
   ['Mon 9:00-5:00', 'ambiguous'],
+  ['Mon 1:00-5:00', 'ambiguous'],
+  ['Mon 11:00-14:00, 5:00-10:00', 'ambiguous'],
   ['Mon 1:00-5:00pm', 'ambiguous'],
   ['Mon 08:00-25:00', '"25:00" is not a time'],
   ['Mon 24:00-02:00', 'opens at 24:00'],

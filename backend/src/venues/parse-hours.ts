@@ -54,11 +54,11 @@ function parseTimeRange(text: string): Omit<OpeningPeriod, 'day'> {
   const openMinute = parseTime(openText);
   const closeMinute = parseTime(closeText);
   if (openMinute === MINUTES_PER_DAY) throw createHoursError(`"${text}" opens at 24:00`);
-  // Read on a 24-hour clock, "9:00-5:00" would close at 5 AM and "1:00-5:00pm" open at 1 AM.
+  // Read on a 24-hour clock, "9:00-5:00" would close at 5 AM, and "5:00-10:00" open at 5 AM.
   const hasMixedClocks = openText.endsWith('m') !== closeText.endsWith('m');
-  const isUnpaddedMorning =
-    /^\d:\d\d$/.test(closeText) && closeMinute <= openMinute && openMinute < 13 * 60;
-  if (hasMixedClocks || isUnpaddedMorning) {
+  const hasUnpaddedHour = [openText, closeText].some((timeText) => /^\d:\d\d$/.test(timeText));
+  const fitsTwelveHourClock = Math.max(openMinute, closeMinute) < 13 * 60;
+  if (hasMixedClocks || (hasUnpaddedHour && fitsTwelveHourClock)) {
     throw createHoursError(`"${text}" is ambiguous without two-digit hours, or AM and PM on both`);
   }
   return { open: formatClockTime(openMinute), close: formatClockTime(closeMinute) };
