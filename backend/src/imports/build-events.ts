@@ -91,6 +91,7 @@ export function buildEvents(feed: Feed, options: BuildOptions): BuiltEvents {
   const rejected = [...feed.rejected];
   const publishedRecords: BuiltRecord[] = [];
   const cancelledRecords: BuiltRecord[] = [];
+  const outsideTitleByKey = new Map<string, string>();
   let occurrenceCount = 0;
   for (const record of feed.records) {
     const { key } = record;
@@ -98,7 +99,7 @@ export function buildEvents(feed: Feed, options: BuildOptions): BuiltEvents {
     try {
       const events = buildRecordEvents(record, normalizeContent, options);
       occurrenceCount += events.length;
-      if (events.length === 0) rejected.push({ key, title, reason: 'outsideWindow' });
+      if (events.length === 0) outsideTitleByKey.set(key, title);
       else if (events.some(isEventCancelled)) cancelledRecords.push({ key, title, events });
       else publishedRecords.push({ key, title, events });
     } catch (error) {
@@ -111,6 +112,7 @@ export function buildEvents(feed: Feed, options: BuildOptions): BuiltEvents {
   const usedKeys = new Set<string>();
   // An organizer who cancels a listing and posts it again leaves both in the feed.
   for (const { key, title, events } of [...publishedRecords, ...cancelledRecords]) {
+    outsideTitleByKey.delete(key);
     const previousCount = uniqueEvents.length;
     for (const event of events) {
       const listingKey = getListingKey(event);
@@ -119,6 +121,10 @@ export function buildEvents(feed: Feed, options: BuildOptions): BuiltEvents {
       uniqueEvents.push(event);
     }
     if (uniqueEvents.length === previousCount) rejected.push({ key, title, reason: 'duplicate' });
+  }
+  // A series is outside the window only when all of its occurrences are.
+  for (const [key, title] of outsideTitleByKey) {
+    rejected.push({ key, title, reason: 'outsideWindow' });
   }
   uniqueEvents.sort((first, second) => first.startAt.getTime() - second.startAt.getTime());
   return { events: uniqueEvents, rejected };

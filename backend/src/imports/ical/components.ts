@@ -26,14 +26,11 @@ export function getValue(component: EventComponent, name: string): string {
   return findProperty(component, name)?.value ?? '';
 }
 
-/** Returns the value of a TEXT property without its escapes. */
+/** Returns a TEXT value without its escapes. `node-ical` misreads an escaped backslash before "n". */
 export function getText(component: EventComponent, name: string): string {
-  const value = getValue(component, name);
-  if (!value.includes('\\')) return value;
-  return value
-    .split('\\\\')
-    .map((part) => part.replace(/\\n/gi, '\n').replace(/\\(?=[,;])/g, ''))
-    .join('\\');
+  return getValue(component, name).replace(/\\[\\,;nN]/g, (escape) =>
+    escape === '\\n' || escape === '\\N' ? '\n' : escape.charAt(1),
+  );
 }
 
 export function getTzid(property: Property): string | undefined {
@@ -41,9 +38,16 @@ export function getTzid(property: Property): string | undefined {
   return match?.[1] ?? match?.[2];
 }
 
-/** Lines are unfolded before decoding, because a fold can fall inside a UTF-8 sequence. */
-function getUnfoldedText(bytes: Buffer): string {
-  return Buffer.from(bytes.toString('latin1').replace(/\r?\n[ \t]/g, ''), 'latin1').toString();
+/**
+ * Lines are unfolded before decoding, because a fold can fall inside a UTF-8 sequence. Decoding
+ * line by line keeps the ASCII lines as one-byte strings, which are faster to process.
+ */
+function getUnfoldedLines(bytes: Buffer): string[] {
+  return bytes
+    .toString('latin1')
+    .replace(/\r?\n[ \t]/g, '')
+    .split('\n')
+    .map((line) => (/[\x80-\xff]/.test(line) ? Buffer.from(line, 'latin1').toString() : line));
 }
 
 function parseProperty(line: string): Property | null {
@@ -92,11 +96,10 @@ function getEventComponents(lines: string[]): EventComponent[] {
  * whole file for one bad event, and drops a property that holds a Unicode line separator.
  */
 export function splitCalendar(bytes: Buffer): Calendar {
-  const text = getUnfoldedText(bytes).trim();
-  if (!/^BEGIN:VCALENDAR/i.test(text)) {
+  const lines = getUnfoldedLines(bytes);
+  if (!/^\s*BEGIN:VCALENDAR/i.test(lines.find((line) => line.trim()) ?? '')) {
     throw new Error('the feed is not an iCalendar file: it must start with BEGIN:VCALENDAR');
   }
-  const lines = text.split('\n');
   if (!lines.findLast((line) => /^END:VCALENDAR/i.test(line))) {
     throw new Error('the feed is truncated: it has no END:VCALENDAR');
   }

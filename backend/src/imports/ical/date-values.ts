@@ -49,9 +49,3 @@ export function getValueInstant(value: DateValue): Date {
   }
   return new Date(parseEventLines([formatDateLine('DTSTART', value)]).start);
 }
-
-/** `node-ical` gives a DATE as midnight in the zone of the process. */
-export function getProcessZoneDate(midnight: Date): LocalDate {
-  const utcMs = Date.UTC(midnight.getFullYear(), midnight.getMonth(), midnight.getDate());
-  return new Date(utcMs).toISOString().slice(0, 10);
-}

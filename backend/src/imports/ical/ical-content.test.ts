@@ -69,6 +69,8 @@ describe('location', () => {
   test.each([
     ['@ Law School\\, 559 Nathan Abbott Way\\, Stanford\\, CA\\, 94305', 'Law School'],
     ['600 E Meadow Dr\\, Palo Alto\\, CA 94303', '600 E Meadow Dr, Palo Alto'],
+    ['Old Union (520 Lasuen Mall\\, Stanford\\, CA 94305\\, United States)', 'Old Union'],
+    ['Old Union (2nd floor)', 'Old Union (2nd floor)'],
     ['Room 104 and Zoom', 'Room 104 and Zoom'],
     ['Room 104\\; https://zoom.us/j/5550100', 'Room 104'],
   ])('shows %j as %j', (location, expectedText) => {
@@ -77,6 +79,15 @@ describe('location', () => {
 
   test('reads GEO', () => {
     expect(previewVevent({ GEO: '37.43;-122.17' })).toMatchObject({ lat: 37.43, lng: -122.17 });
+  });
+
+  test('reads the coordinates that Apple Calendar writes', () => {
+    const property = 'X-APPLE-STRUCTURED-LOCATION;VALUE=URI;X-TITLE="Park: north lawn"';
+
+    expect(previewVevent({ [property]: 'geo:37.44,-122.14' })).toMatchObject({
+      lat: 37.44,
+      lng: -122.14,
+    });
   });
 
   test('uses the default venue when there is no location', () => {

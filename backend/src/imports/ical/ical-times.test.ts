@@ -48,6 +48,29 @@ describe.each(['UTC', 'Asia/Tokyo', 'America/New_York'])('with the process in %s
     expect(getStarts(EASTERN_DEFINITION, vevent)).toEqual([expectedStart]);
   });
 
+  test('reads a zone abbreviation from its definition', () => {
+    const definition = EASTERN_DEFINITION.replace('Office time', 'EST');
+    const vevent = buildVevent({ 'DTSTART;TZID=EST': '20270320T120000' });
+
+    expect(getStarts(definition, vevent)).toEqual(['03-20 09:00']);
+  });
+
+  test("reads Outlook's all-day flag on an event between two midnights", () => {
+    const vevent = buildVevent({
+      'DTSTART;TZID=Eastern Standard Time': '20270120T000000',
+      'DTEND;TZID=Eastern Standard Time': '20270121T000000',
+      'X-MICROSOFT-CDO-ALLDAYEVENT': 'TRUE',
+    });
+
+    expect(previewIcal([vevent]).events).toMatchObject([
+      { isAllDay: true, startAt: new Date('2027-01-20T00:00:00-08:00') },
+    ]);
+  });
+
+  test('does not reject a series that continues past the window', () => {
+    expect(previewIcal([buildVevent({ RRULE: 'FREQ=DAILY' })]).rejected).toEqual([]);
+  });
+
   test('spans the campus day on which daylight saving begins', () => {
     const vevent = buildVevent({ 'DTSTART;VALUE=DATE': '20270314', DURATION: null });
 
@@ -91,6 +114,26 @@ describe.each(['UTC', 'Asia/Tokyo', 'America/New_York'])('with the process in %s
       'an all-day rule',
       { DTSTART: '20200120', RRULE: 'FREQ=YEARLY', DURATION: null },
       ['01-20 00:00'],
+    ],
+    [
+      'an all-day rule that Google Calendar ends before January 22',
+      { DTSTART: '20270120', RRULE: 'FREQ=DAILY;UNTIL=20270122T075959Z', DURATION: null },
+      ['01-20 00:00', '01-21 00:00'],
+    ],
+    [
+      'an all-day rule that Outlook in New York ends on January 21',
+      { DTSTART: '20270120', RRULE: 'FREQ=DAILY;UNTIL=20270121T050000Z', DURATION: null },
+      ['01-20 00:00', '01-21 00:00'],
+    ],
+    [
+      'a rule whose time daylight saving skips once',
+      { DTSTART: '20270313T023000', RRULE: 'FREQ=DAILY;COUNT=3' },
+      ['03-13 02:30', '03-14 03:30', '03-15 02:30'],
+    ],
+    [
+      'a rule in a fixed offset',
+      { 'DTSTART;TZID=GMT-0700': '20270120T200000', RRULE: 'FREQ=WEEKLY;BYDAY=WE;COUNT=2' },
+      ['01-20 19:00', '01-27 19:00'],
     ],
     [
       'a monthly rule',

@@ -2,7 +2,7 @@ import { addDays, getInstant, getLocalDate } from '@quadhop/domain/time/campus-t
 import { addMilliseconds, DAY_MS } from '@quadhop/domain/time/durations';
 
 import { parseCoordinates, type RecordContent } from '../feed';
-import { findProperty, getText, getValue, type EventComponent } from './components';
+import { findProperty, getText, getValue, type EventComponent, type Property } from './components';
 import { getValueInstant, parseDateValue, type DateValue } from './date-values';
 import { parseEventLines } from './parse-lines';
 import type { TimeZoneResolver } from './time-zones';
@@ -23,7 +23,8 @@ function getContent(component: EventComponent): RecordContent {
   const description = getText(component, 'DESCRIPTION');
   const url = getText(component, 'URL');
   const lumaLink = url ? null : LUMA_LINK_PATTERN.exec(description);
-  const [latText, lngText] = getText(component, 'GEO').split(/[;,]/);
+  const geo = getText(component, 'GEO') || getText(component, 'X-APPLE-STRUCTURED-LOCATION');
+  const [latText, lngText] = geo.replace('geo:', '').split(/[;,]/);
   const image = component.find(
     ({ name, parameters }) =>
       name === 'IMAGE' || (name === 'ATTACH' && /;FMTTYPE="?image\//i.test(parameters)),
@@ -51,21 +52,34 @@ function parseDurationMs(duration: string): number {
   return end?.getTime() ?? 0;
 }
 
+/** Parses DTSTART or DTEND. Outlook can write an all-day event as local midnights and a flag. */
+function parseBoundary(
+  property: Property,
+  component: EventComponent,
+  resolveTimeZone: TimeZoneResolver,
+  floatingTimeZone?: string,
+): DateValue {
+  const value = parseDateValue(property, resolveTimeZone, floatingTimeZone);
+  const isAllDay =
+    value.time === 'T000000' && getValue(component, 'X-MICROSOFT-CDO-ALLDAYEVENT') === 'TRUE';
+  return isAllDay ? { ...value, time: null } : value;
+}
+
 export function parseComponent(
   component: EventComponent,
   resolveTimeZone: TimeZoneResolver,
 ): ParsedComponent {
   const startProperty = findProperty(component, 'DTSTART');
   if (!startProperty) throw new Error('the event has no DTSTART');
-  const start = parseDateValue(startProperty, resolveTimeZone);
+  const start = parseBoundary(startProperty, component, resolveTimeZone);
   const startAt = getValueInstant(start);
 
   const endProperty = findProperty(component, 'DTEND');
   const duration = getValue(component, 'DURATION');
   let durationMs = 0;
   if (endProperty) {
-    const endAt = getValueInstant(parseDateValue(endProperty, resolveTimeZone, start.timeZone));
-    durationMs = endAt.getTime() - startAt.getTime();
+    const end = parseBoundary(endProperty, component, resolveTimeZone, start.timeZone);
+    durationMs = getValueInstant(end).getTime() - startAt.getTime();
   } else if (duration) {
     durationMs = parseDurationMs(duration);
   }

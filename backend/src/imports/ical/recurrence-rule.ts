@@ -1,7 +1,7 @@
-import { getInstant, type TimeWindow } from '@quadhop/domain/time/campus-time';
+import type { TimeWindow } from '@quadhop/domain/time/campus-time';
 
 import { RecordError } from '../feed';
-import { formatDateLine, getProcessZoneDate, type DateValue } from './date-values';
+import { formatDateLine, getValueInstant, parseDateValue, type DateValue } from './date-values';
 import { parseEventLines } from './parse-lines';
 
 const MAX_DAILY_OCCURRENCE_COUNT = 24;
@@ -26,26 +26,48 @@ function assertRuleFrequency(parts: Map<string, string>): void {
   }
 }
 
-/** `node-ical` drops the parts before FREQ, and needs a time in UNTIL when DTSTART has one. */
-function formatRuleLine(parts: Map<string, string>, start: DateValue): string {
+/** Returns the latest start that the UNTIL part `value` admits. */
+function getUntilInstant(value: string, start: DateValue): Date {
+  const until = parseDateValue({ name: 'UNTIL', parameters: '', value }, () => start.timeZone);
+  if (start.time !== null) return getValueInstant({ ...until, time: until.time ?? 'T235959' });
+  // An all-day series ends one second before a local midnight in Google Calendar, and at the local
+  // midnight of its last day in Outlook.
+  return getValueInstant(until.time?.endsWith('5959Z') ? until : { ...until, time: null });
+}
+
+/** Leaves out UNTIL. FREQ comes first, because `node-ical` drops the parts before it. */
+function formatRuleLine(parts: Map<string, string>): string {
   const otherParts = [...parts]
-    .filter(([name]) => name !== 'FREQ')
-    .map(([name, value]) => {
-      const needsTime = name === 'UNTIL' && start.time !== null && !value.includes('T');
-      return `${name}=${value}${needsTime ? 'T235959' : ''}`;
-    });
+    .filter(([name]) => name !== 'FREQ' && name !== 'UNTIL')
+    .map(([name, value]) => `${name}=${value}`);
   return [`RRULE:FREQ=${parts.get('FREQ')}`, ...otherParts].join(';');
 }
 
-/** Returns the starts that `rule` gives inside `window`. An all-day start is midnight on campus. */
+/** Returns the instant at which the zone of `start` reads what `wallClock` reads in UTC. */
+function getOccurrenceStart(wallClock: Date, start: DateValue): Date {
+  const text = wallClock.toISOString();
+  const time = start.time && text.slice(10, 19).replaceAll(':', '') + start.time.slice(7);
+  return getValueInstant({ date: text.slice(0, 10), time, timeZone: start.timeZone });
+}
+
+/**
+ * Returns the starts that `rule` gives inside `window`, whose edges may be off by a zone offset.
+ * The rule is expanded on the wall clock, written as UTC: in a real zone, `node-ical` shifts every
+ * occurrence after one that daylight saving skips.
+ */
 export function expandRule(rule: string, start: DateValue, window: TimeWindow): Date[] {
   const parts = parseRuleParts(rule);
   assertRuleFrequency(parts);
+  const untilValue = parts.get('UNTIL');
+  const untilAt = untilValue ? getUntilInstant(untilValue, start) : window.endAt;
+  if (untilAt < window.startAt) return [];
+
+  const wallClockTime = `${start.time?.slice(0, 7) ?? 'T000000'}Z`;
   const { rrule } = parseEventLines([
-    formatDateLine('DTSTART', start),
-    formatRuleLine(parts, start),
+    formatDateLine('DTSTART', { ...start, time: wallClockTime }),
+    formatRuleLine(parts),
   ]);
-  const starts = rrule?.between(window.startAt, window.endAt, true) ?? [];
-  if (start.time !== null) return starts;
-  return starts.map((midnight) => getInstant(getProcessZoneDate(midnight), 0));
+  return (rrule?.between(window.startAt, window.endAt, true) ?? [])
+    .map((wallClock) => getOccurrenceStart(wallClock, start))
+    .filter((startAt) => startAt <= untilAt);
 }

@@ -4,7 +4,8 @@ import { parseEventLines } from './parse-lines';
 
 /** `node-ical` maps a VTIMEZONE to an IANA zone only when it has this Outlook name. */
 const CUSTOM_TZID = 'Customized Time Zone';
-const CUSTOM_TZID_PATTERN = /^(?:tzone:|Customized Time Zone|\(no TZ description\))/;
+/** Names that only their VTIMEZONE explains. `node-ical` would guess a zone for them, or throw. */
+const CUSTOM_TZID_PATTERN = /^(?:tzone:|Customized Time Zone|\(no TZ description\)|[PMCE][SD]T$)/;
 const OFFSET_PATTERN = /(?:^|UTC|GMT) ?([+-])(\d\d?):?(\d\d)?\b/;
 
 /** Returns the IANA name, or the fixed offset, that stands for a calendar's TZID. */

@@ -46,7 +46,8 @@ function isOnlineLocation(rawLocation: string, locationLine: string): boolean {
 
 /** "Encina Hall, 616 Jane Stanford Way, Stanford, CA" → "Encina Hall" */
 function removePostalAddress(locationLine: string): string {
-  const segments = locationLine.split(/ ?, /);
+  // Outlook puts the address in parentheses.
+  const segments = locationLine.replace(/ \((\d+ [^()]*\d{5}[^()]*)\)$/, ', $1').split(/ ?, /);
   const addressIndex = segments.findIndex((segment) => STREET_ADDRESS_PATTERN.test(segment));
   if (addressIndex < 0) return segments.join(', ').replace(/, \d{5}(?:-\d{4})?(?:, [^,]+)?$/, '');
   // An address that names no building keeps its street and city.

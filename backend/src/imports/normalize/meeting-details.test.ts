@@ -2,7 +2,17 @@ import { expect, test } from 'vitest';
 
 import { removeMeetingDetails, removeMeetingSentences } from './meeting-details';
 
+const GOOGLE_DIVIDER = `-::${'~:'.repeat(20)}:-`;
+const GOOGLE_LINES =
+  'Join with Google Meet: https://meet.google.com/abc\n\nLearn more about Meet at: https://help.example';
+const TEAMS_DIVIDER = '_'.repeat(80);
+const TEAMS_LINES = `Microsoft Teams Need help?\nPasscode: aB3\n${'_'.repeat(32)}\nDial in by phone`;
+
 test.each([
+  GOOGLE_LINES,
+  `${GOOGLE_DIVIDER}\n${GOOGLE_LINES}\n\nPlease do not edit this section.\n${GOOGLE_DIVIDER}`,
+  `${TEAMS_DIVIDER}\n${TEAMS_LINES}\n${TEAMS_DIVIDER}`,
+  '----( Video Call )----\n[FaceTime]\nhttps://facetime.apple.com/join#v=1\n---===---',
   'Join at https://stanford.zoom.us/j/5550100?pwd=abc',
   'Join with Google Meet: https://meet.google.com/abc-defg-hij',
   'https://teams.microsoft.com/l/meetup-join/19',
