@@ -1,9 +1,10 @@
 import { getInstant, type LocalDate } from '@quadhop/domain/time/campus-time';
+import { addMilliseconds, SECOND_MS } from '@quadhop/domain/time/durations';
 import * as z from 'zod';
 
 import { getTzid, type Property } from './components';
 import { parseEventLines } from './parse-lines';
-import type { TimeZoneResolver } from './time-zones';
+import { isFixedOffset, type TimeZoneResolver } from './time-zones';
 
 const DATE_VALUE_PATTERN = /^(\d{4})(\d\d)(\d\d)(T(?:[01]\d|2[0-3])[0-5]\d[0-5]\dZ?)?$/;
 const localDateSchema = z.iso.date();
@@ -47,5 +48,10 @@ export function getValueInstant(value: DateValue): Date {
   if (value.time.endsWith('Z')) {
     return new Date(value.date + value.time.replace(/(\d\d)(\d\d)/, '$1:$2:'));
   }
-  return new Date(parseEventLines([formatDateLine('DTSTART', value)]).start);
+  if (isFixedOffset(value.timeZone)) {
+    return new Date(parseEventLines([formatDateLine('DTSTART', value)]).start);
+  }
+  const minuteOfDay = Number(value.time.slice(1, 3)) * 60 + Number(value.time.slice(3, 5));
+  const minuteStartAt = getInstant(value.date, minuteOfDay, value.timeZone);
+  return addMilliseconds(minuteStartAt, Number(value.time.slice(5)) * SECOND_MS);
 }

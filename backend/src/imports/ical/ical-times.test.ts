@@ -39,6 +39,8 @@ describe.each(['UTC', 'Asia/Tokyo', 'America/New_York'])('with the process in %s
   test.each([
     ['DTSTART', '01-20 12:00'],
     ['DTSTART;TZID=America/Chicago', '01-20 10:00'],
+    ['DTSTART;TZID=us/central', '01-20 10:00'],
+    ['DTSTART;TZID=UTC', '01-20 04:00'],
     ['DTSTART;TZID="Eastern Standard Time"', '01-20 09:00'],
     ['DTSTART;TZID=Office time', '01-20 09:00'],
     ['DTSTART;TZID="GMT-07:00"', '01-20 11:00'],

@@ -11,18 +11,19 @@ const OFFSET_PATTERN = /(?:^|UTC|GMT) ?([+-])(\d\d?):?(\d\d)?\b/;
 /** Returns the IANA name, or the fixed offset, that stands for a calendar's TZID. */
 export type TimeZoneResolver = (tzid: string | undefined) => string;
 
-function isIanaTimeZone(name: string | undefined): name is string {
-  if (!name || !/^[a-z]/i.test(name)) return false;
+/** "us/pacific" → "America/Los_Angeles". Returns undefined when `name` is not an IANA zone. */
+function findCanonicalName(name: string | undefined): string | undefined {
+  if (!name || !/^[a-z]/i.test(name)) return undefined;
   try {
-    return Boolean(new Intl.DateTimeFormat('en-US', { timeZone: name }));
+    return new Intl.DateTimeFormat('en-US', { timeZone: name }).resolvedOptions().timeZone;
   } catch {
-    return false;
+    return undefined;
   }
 }
 
 function findIanaTimeZone(tzid: string, year: number, preamble?: string[]): string | undefined {
   const { tz } = parseEventLines([`DTSTART;TZID="${tzid}":${year}0115T120000`], preamble).start;
-  return isIanaTimeZone(tz) ? tz : undefined;
+  return findCanonicalName(tz);
 }
 
 function findDefinedTimeZone(definition: string | undefined, year: number): string | undefined {
