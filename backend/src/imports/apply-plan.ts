@@ -96,6 +96,17 @@ export async function applyPlan(context: ServerContext, plan: ImportPlan): Promi
     await Promise.all(events.map((event) => applyCancellation(context, event.id)));
   }
 
+  // An earlier run may have stopped between storing a cancellation and revoking its passes.
+  const stillCancelledEvents = [
+    ...keptMatches
+      .filter((match) => isEventCancelled(match.listedEvent))
+      .map((match) => match.storedEvent),
+    ...plan.missingEvents,
+  ].filter(isEventCancelled);
+  for (const events of splitIntoChunks(stillCancelledEvents, UPDATE_CONCURRENCY)) {
+    await Promise.all(events.map((event) => revokeEventPasses(context, event)));
+  }
+
   return {
     createdCount: plan.newEvents.length,
     updatedCount: changedMatches.length,

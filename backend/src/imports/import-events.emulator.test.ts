@@ -193,6 +193,17 @@ describe('after a first import', () => {
       ]);
     });
 
+    test.each([
+      ['is missing', [OTHER_ITEM]],
+      ['is marked cancelled', [cancelledItem, OTHER_ITEM]],
+    ])('finishes an interrupted cancellation of an event that %s', async (_case, items) => {
+      await context.db.doc(`events/${(await readEvent()).id}`).update({ status: 'cancelled' });
+
+      await importItems(...items);
+
+      expect(await readField('passes', 'status')).toEqual(['revoked']);
+    });
+
     test('reactivates the pass and tells the guest when the event returns', async () => {
       await importItems(OTHER_ITEM);
 
