@@ -164,6 +164,32 @@ describe('editing an event', () => {
     await expect(saveEvent(edit, host)).rejects.toMatchObject({ code: 'notPrimaryHost' });
   });
 
+  it('lets a co-host edit the event of a club that the host administers', async () => {
+    await storeDocument(host, 'clubs', buildClub({ id: 'jazz', adminIds: ['other'] }));
+    const event = buildEvent({ hostId: 'other', coHostIds: ['host'], clubId: 'jazz' });
+    await storeDocument(host, 'events', event);
+    await saveEvent({ ...edit, clubId: 'jazz' }, host);
+    expect((await readEvent(host))?.title).toBe(edit.title);
+  });
+
+  describe('whose host was removed as an admin of its club', () => {
+    beforeEach(async () => {
+      await storeDocument(host, 'clubs', buildClub({ id: 'jazz', adminIds: ['other'] }));
+      await storeDocument(host, 'events', buildEvent({ clubId: 'jazz' }));
+    });
+
+    it('refuses an edit that keeps the club', async () => {
+      await expect(saveEvent({ ...edit, clubId: 'jazz' }, host)).rejects.toMatchObject({
+        code: 'hostNotClubAdmin',
+      });
+    });
+
+    it('accepts an edit that drops the club', async () => {
+      await saveEvent(edit, host);
+      expect((await readEvent(host))?.clubId).toBeNull();
+    });
+  });
+
   it('refuses a capacity below rsvpCount', async () => {
     await storeDocument(host, 'events', buildEvent({ rsvpCount: 14 }));
     await expect(saveEvent({ ...edit, capacity: 13 }, host)).rejects.toMatchObject({

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
+import { clubSchema } from '@quadhop/domain/clubs/club';
 import type { RequestOutput, ResponseInput } from '@quadhop/domain/contract';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import type { CampusEvent } from '@quadhop/domain/events/event';
@@ -101,6 +102,27 @@ async function createEvent(
   return event;
 }
 
+/** Only the host changes the club. Keeping it needs a host or caller who is still its admin. */
+async function assertClubPermitted(
+  context: MemberContext,
+  event: CampusEvent,
+  clubId: string | null,
+): Promise<void> {
+  if (clubId !== event.clubId) {
+    assertPrimaryHost(event, context.uid);
+    if (clubId !== null) await getAdministeredClub(context, clubId);
+    return;
+  }
+  if (clubId === null) return;
+  const club = parseDocument(clubSchema, await context.db.doc(`clubs/${clubId}`).get());
+  if (!club?.adminIds.some((uid) => uid === event.hostId || uid === context.uid)) {
+    throw new AppError(
+      'hostNotClubAdmin',
+      `neither the host of event ${event.id} nor the caller is in adminIds of club ${clubId}`,
+    );
+  }
+}
+
 async function updateEvent(
   context: MemberContext,
   { event, reference, precondition }: EventRecord,
@@ -119,10 +141,7 @@ async function updateEvent(
     );
   }
   assertDetailsApplicable(details, event, context.now);
-  if (details.clubId !== event.clubId) {
-    assertPrimaryHost(event, context.uid);
-    if (details.clubId !== null) await getAdministeredClub(context, details.clubId);
-  }
+  await assertClubPermitted(context, event, details.clubId);
 
   // An RSVP that lands after the capacity check fails the precondition, so the check runs again.
   const batch = context.db.batch();

@@ -7,6 +7,8 @@ export const HOSTING_ERROR_MESSAGES = {
   revisionConflict: 'Another host changed this event while you were editing.',
   capacityBelowRsvpCount: ({ rsvpCount }) =>
     rsvpCount === 1 ? '1 person is already going.' : `${rsvpCount} people are already going.`,
+  hostNotClubAdmin:
+    'The host is no longer an admin of this group. To save, the host must change “Host as”.',
   endTimeInPast: 'The end time has already passed.',
   venueNotFound: 'That venue is no longer listed. Choose another.',
   inviteeNotFound: 'No member has that address. Ask them to join Quadhop first.',
