@@ -29,9 +29,14 @@ service cloud.firestore {
       return event.hostId == request.auth.uid || request.auth.uid in event.coHostIds;
     }
 
+    // It repeats publicNameSchema in domain/src/public-name.ts, which explains each pattern.
     function isValidDisplayName(name) {
       return name is string && name.trim().size() > 0 && name.size() <= 50
-        && name.matches('[^\\r\\n]*');
+        && name.matches('[\\p{L}\\p{Mn}\\p{Mc}\\p{Nd} !#&()+,./:?@\\x22\\x27\\xB7\\x{2013}'
+          + '\\x{2018}\\x{2019}\\x{201C}\\x{201D}\\x{30FB}\\x{200C}\\x{200D}-]*')
+        && !name.matches('.*[\\x{FE0F}\\x{115F}\\x{1160}\\x{3164}\\x{FFA0}\\x{AA9C}].*')
+        && !name.matches('.*(\\xB7 | \\xB7|  |(^| )[\\p{M}\\p{Cf}]|\\p{M}{5}).*')
+        && !name.lower().matches('.*verified.*');
     }
 
     // Rules have no loop. Only a list of strings equals itself after a join and a split.

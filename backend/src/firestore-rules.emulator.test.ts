@@ -207,6 +207,7 @@ describe('server-only fields', () => {
 describe('own user document', () => {
   it.each([
     ['displayName', 'New Name'],
+    ['displayName', 'Siobhán O’Neill (अनन्या)'],
     ['shareLocationWithAssistant', true],
     ['isReminderEnabled', false],
     ['isEmailEnabled', false],
@@ -226,6 +227,11 @@ describe('own user document', () => {
     ['a blank displayName', { displayName: '  ' }],
     ['a displayName of 51 characters', { displayName: 'x'.repeat(51) }],
     ['a displayName with a line break', { displayName: 'A\nB' }],
+    ['a displayName with a line separator', { displayName: 'A\u2028B' }],
+    ['a displayName with a check mark', { displayName: 'Jazz Society ✅' }],
+    ['a displayName with an invisible letter', { displayName: '\u3164' }],
+    ['a displayName with a run of spaces', { displayName: 'Jazz   Society' }],
+    ['a displayName that says verified', { displayName: 'Jazz Society, Verified club' }],
     ['a setting that is not a boolean', { isEmailEnabled: 'yes' }],
     [
       '201 blockedUserIds',

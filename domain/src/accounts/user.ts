@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { publicNameSchema } from '../public-name';
 import { storedDateSchema } from '../schemas';
 
 export const MAX_DISPLAY_NAME_LENGTH = 50;
@@ -14,12 +15,9 @@ export const ROLE_LABELS: Record<Role, string> = {
   affiliate: 'Affiliate',
 };
 
-export const displayNameSchema = z
-  .string()
-  .trim()
+export const displayNameSchema = publicNameSchema
   .min(1, 'Enter your name.')
-  .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`)
-  .regex(/^[^\r\n]*$/, 'Use a single line.');
+  .max(MAX_DISPLAY_NAME_LENGTH, `Use at most ${MAX_DISPLAY_NAME_LENGTH} characters.`);
 
 /** `users/{uid}`. `verifyCode` creates it; `displayName` and `role` are null until onboarding. */
 export const userSchema = z.object({
