@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { clubSchema, isClubAdmin, type Club } from '@quadhop/domain/clubs/club';
 import { AppError } from '@quadhop/domain/errors/app-error';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
@@ -35,6 +37,9 @@ export async function updateClub(
   const reference = db.doc(`clubs/${clubId}`);
   await db.runTransaction(async (transaction) => {
     const club = parseClub(await transaction.get(reference));
-    transaction.set(reference, getDocumentData(getUpdatedClub(club)));
+    const updatedClub = getUpdatedClub(club);
+    // Any member can ask to leave any club, without a rate limit. That must cost no write.
+    if (isDeepStrictEqual(updatedClub, club)) return;
+    transaction.set(reference, getDocumentData(updatedClub));
   });
 }
