@@ -6,6 +6,8 @@ import { useDeviceStore } from '../stores/device-store';
 import { useIsAppActive } from './use-device';
 import { useServices } from './use-services';
 
+const POSITION_TIMEOUT_MS = 10_000;
+
 export interface MemberLocation {
   /** Null until the system has answered. */
   permission: PermissionStatus | null;
@@ -31,6 +33,16 @@ export function useLocation(): MemberLocation {
   return { permission, coordinates, enableLocation };
 }
 
+/** True when the phone reports no position despite permission, as with location services off. */
+export function useIsPositionUnavailable(): boolean {
+  return useDeviceStore(
+    (state) =>
+      state.locationPermission === 'granted' &&
+      state.hasPositionTimedOut &&
+      state.coordinates === null,
+  );
+}
+
 /** Follows the permission and position while the app is in the foreground. The root calls it once. */
 export function useLocationTracking(): void {
   const { location } = useServices();
@@ -47,6 +59,13 @@ export function useLocationTracking(): void {
     const subscription = location
       .watchPosition((coordinates) => useDeviceStore.setState({ coordinates }))
       .catch(() => null);
-    return () => void subscription.then((unsubscribe) => unsubscribe?.());
+    const timeoutId = setTimeout(
+      () => useDeviceStore.setState({ hasPositionTimedOut: true }),
+      POSITION_TIMEOUT_MS,
+    );
+    return () => {
+      clearTimeout(timeoutId);
+      void subscription.then((unsubscribe) => unsubscribe?.());
+    };
   }, [location, isAppActive, isGranted]);
 }

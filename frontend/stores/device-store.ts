@@ -10,6 +10,8 @@ interface DeviceState {
   /** Null until the system has answered. */
   locationPermission: PermissionStatus | null;
   coordinates: Coordinates | null;
+  /** True once a permitted watch has had time to report a position. */
+  hasPositionTimedOut: boolean;
 }
 
 export const useDeviceStore = create<DeviceState>(() => ({
@@ -18,4 +20,5 @@ export const useDeviceStore = create<DeviceState>(() => ({
   isReducedMotion: false,
   locationPermission: null,
   coordinates: null,
+  hasPositionTimedOut: false,
 }));

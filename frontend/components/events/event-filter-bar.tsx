@@ -8,7 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLocation } from '../../hooks/use-location';
+import { useIsPositionUnavailable, useLocation } from '../../hooks/use-location';
 import { MIN_TOUCH_SIZE, SPACING } from '../../styles/tokens';
 import { AppText } from '../ui/app-text';
 import { Chip, ChipRow } from '../ui/chip';
@@ -22,6 +22,15 @@ interface EventFilterBarProps {
 
 function LocationHint(): ReactElement | null {
   const { permission, enableLocation } = useLocation();
+  if (useIsPositionUnavailable()) {
+    return (
+      <View style={styles.hint}>
+        <AppText variant="footnote" color="textSecondary">
+          Distance filters need your location. Check that it’s turned on.
+        </AppText>
+      </View>
+    );
+  }
   if (permission === null || permission === 'granted') return null;
   const actionLabel = permission === 'blocked' ? 'Open Settings' : 'Enable location';
   return (

@@ -81,12 +81,14 @@ it('says that the end time is unknown', async () => {
 
 it('shows a cancellation live', async () => {
   const services = await renderDetail(buildEvent());
-  act(() => services.database.setDocuments('events', [buildEvent({ status: 'cancelled' })]));
+  await act(async () =>
+    services.database.setDocuments('events', [buildEvent({ status: 'cancelled' })]),
+  );
   expect(screen.getByText('This event was cancelled')).toBeOnTheScreen();
 });
 
 it('replaces a deleted event with an explanation', async () => {
   const services = await renderDetail(buildEvent());
-  act(() => services.database.deleteDocument('events', 'event-1'));
+  await act(async () => services.database.deleteDocument('events', 'event-1'));
   expect(screen.getByText('Event not available')).toBeOnTheScreen();
 });

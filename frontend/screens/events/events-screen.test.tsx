@@ -123,6 +123,14 @@ describe('without location permission', () => {
   });
 });
 
+it('explains the disabled distance chips when no position arrives', async () => {
+  const services = createTestServices({ documents: { events: [JAZZ] } });
+  services.location.watchPosition = () => Promise.reject(new Error('location services are off'));
+  await renderApp(services);
+  await advanceTime(10_000);
+  expect(screen.getByText(/Check that it’s turned on/)).toBeOnTheScreen();
+});
+
 describe('states', () => {
   it('offers Create event when there are no events', async () => {
     await renderEvents([]);
@@ -131,7 +139,7 @@ describe('states', () => {
 
   it('keeps the list under the offline banner', async () => {
     const services = await renderEvents();
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
     expect(screen.getByText('Offline · last updated 6:41 PM')).toBeOnTheScreen();
     expect(screen.getByText(JAZZ.title)).toBeOnTheScreen();
   });
@@ -159,7 +167,9 @@ describe('cost', () => {
     const services = await renderEvents(events);
     // Each card calls this hook once per render.
     const useDistanceText = jest.spyOn(distanceText, 'useDistanceText');
-    act(() => services.database.setDocuments('events', [{ ...events[4], rsvpCount: 1 }]));
+    await act(async () =>
+      services.database.setDocuments('events', [{ ...events[4], rsvpCount: 1 }]),
+    );
     expect(useDistanceText.mock.calls.map(([event]) => event.id)).toEqual(['event-4']);
   });
 });
