@@ -81,23 +81,23 @@ describe('end of a sign-in', () => {
 
   it('signs out when the account is deleted elsewhere', async () => {
     const services = await renderSignedInApp();
-    act(() => services.database.deleteDocument('users', 'member'));
+    await act(async () => services.database.deleteDocument('users', 'member'));
     expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   });
 });
 
 it('shows the offline banner until the backend returns', async () => {
   const services = await renderSignedInApp();
-  act(() => services.database.setReachable(false));
+  await act(async () => services.database.setReachable(false));
   expect(screen.getByText(/^Offline/)).toBeOnTheScreen();
-  act(() => services.database.setReachable(true));
+  await act(async () => services.database.setReachable(true));
   expect(screen.queryByText(/^Offline/)).toBeNull();
 });
 
 it('reconnects at once when the phone comes back online', async () => {
   const services = await renderSignedInApp();
-  act(() => services.setOnline(false));
-  act(() => services.setOnline(true));
+  await act(async () => services.setOnline(false));
+  await act(async () => services.setOnline(true));
   expect(services.database.reconnect).toHaveBeenCalledTimes(1);
 });
 

@@ -44,7 +44,7 @@ export function createListPattern(list: string, flags = ''): RegExp {
 }
 
 /** Only plurals are reduced: a stemmer would also equate "organ" with "organization". */
-export function singularize(word: string): string {
+export function getSingularForm(word: string): string {
   if (word.length <= 3) return word;
   return word
     .replace(/(?<=..)(?:ies|ie)$/, 'y')

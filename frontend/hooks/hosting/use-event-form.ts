@@ -43,7 +43,7 @@ export interface EventForm {
   discardChanges(): void;
   hasStoredDraft(): boolean;
   /** Resolves to false when `errors` say why nothing was saved. */
-  submit(): Promise<boolean>;
+  submitForm(): Promise<boolean>;
 }
 
 /** The form that edits `event`, or creates an event when it is null. */
@@ -112,7 +112,7 @@ export function useEventForm(
     { onError: showRefusal },
   );
 
-  async function submit(): Promise<boolean> {
+  async function submitForm(): Promise<boolean> {
     if (flyerUpload.isUploading) return false;
     const hasFailedUpload = flyerUpload.pendingUri !== null;
     setIsSubmitted(true);
@@ -135,7 +135,7 @@ export function useEventForm(
     isSaving: save.isPending,
     setValues,
     hasStoredDraft,
-    submit,
+    submitForm,
     removeFlyer() {
       flyerUpload.cancelUpload();
       // Dropping a failed replacement brings back the flyer that it would have replaced.

@@ -73,7 +73,9 @@ describe('replies', () => {
   it('shows a later cancellation on the cited card', async () => {
     const services = await renderAssistant();
     await sendMessage();
-    act(() => services.database.setDocuments('events', [{ ...EVENT, status: 'cancelled' }]));
+    await act(async () =>
+      services.database.setDocuments('events', [{ ...EVENT, status: 'cancelled' }]),
+    );
     await advanceTime(0);
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
   });
@@ -81,7 +83,7 @@ describe('replies', () => {
   it('says when a cited event was deleted', async () => {
     const services = await renderAssistant();
     await sendMessage();
-    act(() => services.database.deleteDocument('events', EVENT.id));
+    await act(async () => services.database.deleteDocument('events', EVENT.id));
     await advanceTime(0);
     expect(screen.getByText('This event is no longer available.')).toBeOnTheScreen();
   });
@@ -207,7 +209,7 @@ describe('failures', () => {
 
   it('keeps the draft and sends nothing offline', async () => {
     const services = await renderAssistant();
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
     await sendMessage('jazz');
     expect(screen.getByText('Reconnect to ask the assistant')).toBeOnTheScreen();
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('jazz');

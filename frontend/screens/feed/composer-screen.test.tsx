@@ -97,7 +97,7 @@ describe('Post is disabled', () => {
 
   it('offline, with the reason', async () => {
     const services = await renderComposer();
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
     expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
     expect(screen.getByText('Your draft is saved. Reconnect to post.')).toBeOnTheScreen();
   });

@@ -174,11 +174,11 @@ describe('states', () => {
   it('recovers from an error through Try again', async () => {
     const services = createFeedServices();
     await renderApp(services);
-    act(() => services.database.setReachable(false));
+    await act(async () => services.database.setReachable(false));
     await pressButton('Feed', 'tab');
     act(() => services.database.failListeners('posts', new AppError('unknown', 'test failure')));
     await pressButton('Try again');
-    act(() => services.database.setReachable(true));
+    await act(async () => services.database.setReachable(true));
     expect(await screen.findByText(POST.text)).toBeOnTheScreen();
   });
 
@@ -198,7 +198,7 @@ describe('states', () => {
 
   it('disables posting offline', async () => {
     const services = await renderFeed();
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
     await advanceTime(0);
     expect(screen.getByRole('button', { name: 'New post' })).toBeDisabled();
   });

@@ -235,7 +235,7 @@ describe('a new event', () => {
 
   it('cannot be published offline', async () => {
     await fillForm();
-    act(() => services.setOnline(false));
+    await act(async () => services.setOnline(false));
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
     expect(screen.getByText(/Publishing needs a connection/)).toBeOnTheScreen();
   });

@@ -60,7 +60,7 @@ function EventEditor({
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
-    if (!(await form.submit())) scrollRef.current?.scrollTo({ y: 0 });
+    if (!(await form.submitForm())) scrollRef.current?.scrollTo({ y: 0 });
   }
 
   async function confirmDiscard(): Promise<void> {

@@ -1,6 +1,6 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
-import { parsePhrases, singularize, splitWords } from '../text';
+import { parsePhrases, getSingularForm, splitWords } from '../text';
 import { ENGLISH_WORDS } from '../vocabulary/english-words';
 import { DISHES, DRINKS, GENERAL_FOODS } from '../vocabulary/food-words';
 import { NEAR_MEMBER_PHRASES, VENUE_ALIASES } from '../vocabulary/place-words';
@@ -53,7 +53,7 @@ function findClosestWord(word: string, indexes: SearchableMap<number>[]): string
 export function correctSpelling(text: string, getNames: () => string[]): string {
   let nameIndex: SearchableMap<number> | undefined;
   return text.replace(/\b[a-z]+\b/g, (word) => {
-    const forms = [word, singularize(word)];
+    const forms = [word, getSingularForm(word)];
     const isKnown = forms.some((form) => ENGLISH_WORDS.has(form) || VOCABULARY_INDEX.has(form));
     if (isKnown) return word;
     const unstretchedWord = word.replace(/(.)\1$/, '$1');
@@ -62,6 +62,8 @@ export function correctSpelling(text: string, getNames: () => string[]): string 
 
     nameIndex ??= createRankIndex(getNames().flatMap(splitWords));
     const indexes = [nameIndex, VOCABULARY_INDEX];
-    return findClosestWord(word, indexes) ?? findClosestWord(singularize(word), indexes) ?? word;
+    return (
+      findClosestWord(word, indexes) ?? findClosestWord(getSingularForm(word), indexes) ?? word
+    );
   });
 }

@@ -1,6 +1,6 @@
 import { MAX_LIST_LENGTH, type Subject, type Term } from '@quadhop/domain/assistant/query';
 
-import { parsePhrases, singularize, splitWords } from '../text';
+import { parsePhrases, getSingularForm, splitWords } from '../text';
 import { COMMON_WORDS } from '../vocabulary/english-words';
 import { DISHES, DRINKS } from '../vocabulary/food-words';
 import { FILLER_WORDS, NEGATIONS, TOPIC_INTRODUCERS } from '../vocabulary/request-words';
@@ -18,7 +18,7 @@ const MAX_NEGATION_DISTANCE = 7;
 const FILLERS = new Set([...splitWords(FILLER_WORDS), GAP]);
 const NEGATION_PHRASES = new Set(parsePhrases(NEGATIONS));
 const INTRODUCERS = new Set(parsePhrases(TOPIC_INTRODUCERS));
-const FOODS = new Set(parsePhrases(`${DISHES}, ${DRINKS}`).map(singularize));
+const FOODS = new Set(parsePhrases(`${DISHES}, ${DRINKS}`).map(getSingularForm));
 const CONJUNCTIONS = new Set(['or', 'and', 'nor', ',']);
 const NEGATION_BOUNDARIES = new Set(['but', 'just', 'only', 'so', 'whats', 'what', ',']);
 const BROWSE_WORDS = new Set(['anything', 'something', 'whats', 'what', 'events', 'stuff']);
@@ -54,7 +54,7 @@ function readPhrase(words: string[]): Token | null {
 }
 
 /** Reads the longest known phrase at each position. */
-function tokenize(text: string): Token[] {
+function splitTokens(text: string): Token[] {
   const words = text.split(' ').filter(Boolean);
   const tokens: Token[] = [];
   while (words.length > 0) {
@@ -183,7 +183,7 @@ export interface SubjectExtraction {
 
 /** `text` has had its times and places removed. */
 export function parseSubjects(text: string): SubjectExtraction {
-  const tokens = tokenize(text);
+  const tokens = splitTokens(text);
   const negatedRuns = tokens.map((token, index) =>
     token.type === 'negation' ? findNegatedTokens(tokens, index) : [],
   );
@@ -214,9 +214,9 @@ export function parseSubjects(text: string): SubjectExtraction {
 }
 
 export function isFoodTerm(term: Term): boolean {
-  return FOODS.has(singularize(term.value));
+  return FOODS.has(getSingularForm(term.value));
 }
 
 export function isDrinkTerm(term: Term): boolean {
-  return term.value === 'alcohol' || parsePhrases(DRINKS).includes(singularize(term.value));
+  return term.value === 'alcohol' || parsePhrases(DRINKS).includes(getSingularForm(term.value));
 }

@@ -1,6 +1,6 @@
 import type { Vibe } from '@quadhop/domain/events/event';
 
-import { escapeRegExp, joinAlternatives, parsePhrases, singularize } from '../text';
+import { escapeRegExp, joinAlternatives, parsePhrases, getSingularForm } from '../text';
 import type { TopicDefinition } from '../vocabulary/topic';
 import { TOPICS } from '../vocabulary/topics';
 
@@ -49,7 +49,7 @@ export function getTopicPatterns(label: string, vibe: Vibe | null): TermPatterns
 
 /** Matches the inflections of `keyword`: "surfing" finds "surf" and "surfers". */
 export function createKeywordPattern(keyword: string): RegExp {
-  const stem = singularize(keyword).replace(/(?<=\w{3})(?:(\w)\1ing|ing|e|y)$/, '$1');
+  const stem = getSingularForm(keyword).replace(/(?<=\w{3})(?:(\w)\1ing|ing|e|y)$/, '$1');
   const source = `\\b${escapeRegExp(stem)}(?:e|y|ie|e?s|ies|${escapeRegExp(stem.slice(-1))}?(?:ing|ers?))?(?![a-z])`;
   return new RegExp(source, 'g');
 }

@@ -1,6 +1,6 @@
 import type { Vibe } from '@quadhop/domain/events/event';
 
-import { normalizeText, parsePhrases, singularize, splitWords } from '../text';
+import { normalizeText, parsePhrases, getSingularForm, splitWords } from '../text';
 import { ACADEMIC_TOPICS } from './academic-topics';
 import { ACTIVITY_TOPICS } from './activity-topics';
 import { FORMAT_TOPICS } from './format-topics';
@@ -29,7 +29,7 @@ export const TOPICS = new Map<string, TopicDefinition>(
 
 /** Returns the form of `words` under which `TOPIC_BY_PHRASE_KEY` lists them. */
 export function getPhraseKey(words: string[]): string {
-  return words.map(singularize).join(' ');
+  return words.map(getSingularForm).join(' ');
 }
 
 function getRequestPhrases(label: string, topic: TopicDefinition): string[] {
