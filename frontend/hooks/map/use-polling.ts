@@ -49,7 +49,7 @@ export function usePolling<T>({
     let isCancelled = false;
     let timeoutId: ReturnType<typeof setTimeout> | undefined;
 
-    async function poll(failureCount: number): Promise<void> {
+    async function runPoll(failureCount: number): Promise<void> {
       const sentAt = new Date();
       const [result] = await Promise.allSettled([sendRequest()]);
       if (isCancelled) return;
@@ -65,10 +65,10 @@ export function usePolling<T>({
       }
       const nextFailureCount = result.status === 'fulfilled' ? 0 : failureCount + 1;
       const delayMs = getPollDelayMs(intervalMs, nextFailureCount);
-      timeoutId = setTimeout(() => void poll(nextFailureCount), delayMs);
+      timeoutId = setTimeout(() => void runPoll(nextFailureCount), delayMs);
     }
 
-    void poll(0);
+    void runPoll(0);
     return () => {
       isCancelled = true;
       clearTimeout(timeoutId);

@@ -21,7 +21,7 @@ import {
 } from '../../testing/map-fixture';
 import { advanceTime } from '../../testing/render-app';
 
-function search(searchText: string) {
+function enterSearchText(searchText: string) {
   fireEvent.changeText(screen.getByLabelText('Search stops, routes and venues'), searchText);
 }
 
@@ -80,7 +80,7 @@ describe('at rest', () => {
 describe('search', () => {
   it('opens a stop of an operator that is turned off', async () => {
     await renderMap(createMapFixture());
-    search('millb');
+    enterSearchText('millb');
 
     await pressControl('button', 'Millbrae, BART');
 
@@ -89,7 +89,7 @@ describe('search', () => {
 
   it('keeps its results after a result is closed', async () => {
     await renderMap(createMapFixture());
-    search('millb');
+    enterSearchText('millb');
     await pressControl('button', 'Millbrae, BART');
 
     await pressControl('button', 'Close');
@@ -100,7 +100,7 @@ describe('search', () => {
   it('says when nothing matches', async () => {
     await renderMap(createMapFixture());
 
-    search('zeppelin');
+    enterSearchText('zeppelin');
 
     expect(screen.getByText('No matches')).toBeOnTheScreen();
   });
