@@ -16,7 +16,7 @@ const network = indexNetwork(buildNetwork());
 
 // The walk takes 31 minutes. The first stop is 2 minutes from the origin, and the last is
 // 2 minutes from the destination.
-function choose(rides: DirectRide[], startMinute = 80) {
+function chooseTestRide(rides: DirectRide[], startMinute = 80) {
   const journey = { origin: getPointNorth(0), destination: getPointNorth(1900) };
   const startAt = getTimeInMinutes(startMinute);
   return chooseRide(rides, { ...journey, startAt }, network, TEST_NOW);
@@ -31,7 +31,7 @@ function buildTimedRide(departureMinute: number, arrivalMinute: number) {
 
 describe('chooseRide', () => {
   it('adds the walks at both ends', () => {
-    expect(choose([buildTimedRide(65, 72)])).toMatchObject({
+    expect(chooseTestRide([buildTimedRide(65, 72)])).toMatchObject({
       leaveBy: getTimeInMinutes(63),
       arriveAt: getTimeInMinutes(74),
     });
@@ -40,43 +40,43 @@ describe('chooseRide', () => {
   it('chooses the last ride that arrives on time', () => {
     const lastOnTime = buildTimedRide(71, 78);
 
-    const plan = choose([buildTimedRide(50, 57), lastOnTime, buildTimedRide(72, 79)]);
+    const plan = chooseTestRide([buildTimedRide(50, 57), lastOnTime, buildTimedRide(72, 79)]);
 
     expect(plan?.ride).toBe(lastOnTime);
   });
 
   it('offers a ride that saves exactly three minutes', () => {
-    expect(choose([buildTimedRide(50, 74)])).not.toBeNull();
+    expect(chooseTestRide([buildTimedRide(50, 74)])).not.toBeNull();
   });
 
   it('offers no ride that saves less than three minutes', () => {
-    expect(choose([buildTimedRide(50, 74.1)])).toBeNull();
+    expect(chooseTestRide([buildTimedRide(50, 74.1)])).toBeNull();
   });
 
   it('offers no ride that leaves before the member can reach its stop', () => {
-    expect(choose([buildTimedRide(1, 8)])).toBeNull();
+    expect(chooseTestRide([buildTimedRide(1, 8)])).toBeNull();
   });
 
   it('offers no late ride while the walk can be on time', () => {
-    expect(choose([buildTimedRide(78, 85)])).toBeNull();
+    expect(chooseTestRide([buildTimedRide(78, 85)])).toBeNull();
   });
 
   it('chooses the first ride to arrive once the event has started', () => {
     const firstRide = buildTimedRide(4, 11);
 
-    expect(choose([buildTimedRide(14, 21), firstRide], -10)?.ride).toBe(firstRide);
+    expect(chooseTestRide([buildTimedRide(14, 21), firstRide], -10)?.ride).toBe(firstRide);
   });
 
   it('offers no late ride when the wait uses up the saving', () => {
-    expect(choose([buildTimedRide(20, 27)], -10)).toBeNull();
+    expect(chooseTestRide([buildTimedRide(20, 27)], -10)).toBeNull();
   });
 
   it('offers no ride whose data has expired', () => {
-    expect(choose([buildRide({ updatedAt: getTimeInMinutes(-11) })])).toBeNull();
+    expect(chooseTestRide([buildRide({ updatedAt: getTimeInMinutes(-11) })])).toBeNull();
   });
 
   it('offers no ride from a stop that the network lacks', () => {
-    expect(choose([buildRide({ originStopId: 'marguerite:removed' })])).toBeNull();
+    expect(chooseTestRide([buildRide({ originStopId: 'marguerite:removed' })])).toBeNull();
   });
 });
 

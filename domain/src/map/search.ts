@@ -18,7 +18,7 @@ export interface SearchEntry {
   words: string;
 }
 
-function normalize(text: string): string {
+function normalizeName(text: string): string {
   return normalizeSearchText(text)
     .replace(/'/g, '')
     .replace(/[\s&/().,@-]+/g, ' ')
@@ -26,7 +26,7 @@ function normalize(text: string): string {
 }
 
 function createEntry(item: SearchItem, name: string, keywords: string): SearchEntry {
-  return { item, name: normalize(name), words: ` ${normalize(`${name} ${keywords}`)}` };
+  return { item, name: normalizeName(name), words: ` ${normalizeName(`${name} ${keywords}`)}` };
 }
 
 /** Equal matches keep this order: routes, venues, stops. */
@@ -56,7 +56,7 @@ function getRank({ name }: SearchEntry, query: string): number {
 
 /** Returns the items in which every word of `searchText` starts a word, best match first. */
 export function searchMap(index: SearchEntry[], searchText: string): SearchItem[] {
-  const query = normalize(searchText);
+  const query = normalizeName(searchText);
   if (query === '') return [];
   const wordPrefixes = query.split(' ').map((term) => ` ${term}`);
   return index
