@@ -74,11 +74,12 @@ test.describe('map', FEEDS_LOCK, () => {
     await page.getByRole('button', { name: 'Expand the sheet' }).click();
     await captureScreen(page, 'map-trip-expanded');
 
-    await getSheet(page)
-      .getByRole('button', { name: /Nearest stop/ })
-      .first()
-      .dispatchEvent('click');
-    await expect(getStopTimes(page).first()).toBeVisible();
+    // The first bus can be at the end of its trip. It then leaves the list and another is chosen.
+    await expect(async () => {
+      const buses = getSheet(page).getByRole('button', { name: /Nearest stop/ });
+      await buses.first().dispatchEvent('click');
+      await expect(getStopTimes(page).first()).toBeVisible();
+    }).toPass();
     await captureScreen(page, 'map-vehicle');
   });
 
