@@ -8,7 +8,7 @@ import { TAB_BAR_HEIGHT, useScreenInsets } from '../components/ui/screen-insets'
 import { Touchable } from '../components/ui/touchable';
 import { useIsKeyboardVisible } from '../hooks/use-keyboard';
 import { createThemedStyles } from '../styles/theme';
-import { FIXED_COLORS, RADII, SHADOWS, SPACING } from '../styles/tokens';
+import { FIXED_COLORS, MIN_TOUCH_SIZE, RADII, SHADOWS, SPACING } from '../styles/tokens';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS: Record<keyof TabRoutes, { selected: IconName; unselected: IconName }> = {
@@ -79,7 +79,9 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: SHADOWS.floating,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: 10,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

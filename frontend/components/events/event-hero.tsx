@@ -2,7 +2,7 @@ import type { CampusEvent } from '@quadhop/domain/events/event';
 import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { FIXED_COLORS, MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/tokens';
 import { Icon } from '../ui/icon';
@@ -12,12 +12,13 @@ import { GeneratedCover } from './generated-cover';
 import { VIBE_ICONS } from './vibe-icons';
 
 const COVER_HEIGHT = 210;
-const FLYER_HEIGHT = 340;
+const FLYER_SCREEN_FRACTION = 0.42;
 
 /** The top of the detail screen. A flyer is shown whole, over a blurred copy of itself. */
 export function EventHero({ event }: { event: CampusEvent }): ReactElement {
   const navigation = useNavigation();
   const insets = useScreenInsets();
+  const flyerHeight = Math.round(useWindowDimensions().height * FLYER_SCREEN_FRACTION);
   const { flyerUrl } = event;
 
   if (flyerUrl === null) {
@@ -36,7 +37,7 @@ export function EventHero({ event }: { event: CampusEvent }): ReactElement {
       }
       style={[
         styles.flyerArea,
-        { height: insets.top + FLYER_HEIGHT, paddingTop: insets.top + MIN_TOUCH_SIZE + SPACING.xs },
+        { height: insets.top + flyerHeight, paddingTop: insets.top + MIN_TOUCH_SIZE + SPACING.xs },
       ]}
     >
       <GeneratedCover seed={event.id} vibe={event.vibe} />
