@@ -66,7 +66,11 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     [
       'expo-calendar',
-      { calendarPermission: 'Quadhop adds the events that you choose to your calendar.' },
+      {
+        calendarPermission: 'Quadhop adds the events that you choose to your calendar.',
+        // The library does not load without this entry. The app never asks for the permission.
+        remindersPermission: 'Quadhop does not read or change your reminders.',
+      },
     ],
     [
       'expo-camera',
