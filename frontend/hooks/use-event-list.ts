@@ -6,7 +6,7 @@ import { useMemo, useState } from 'react';
 import { useLiveQuery, type LiveData } from './use-live-data';
 import { useLocation } from './use-location';
 import { useSession } from './use-session';
-import { getUpcomingWindow, useUpcomingEvents } from './use-upcoming-events';
+import { getLaterEventsQuery, getUpcomingWindow, useUpcomingEvents } from './use-upcoming-events';
 
 const FIRST_PAGE_SIZE = 50;
 /** With fewer matches the list may not scroll, so later events load without it. */
@@ -23,18 +23,7 @@ interface LaterEvents {
 function useLaterEvents(startAt: Date): LaterEvents {
   const [limit, setLimit] = useState(0);
   const { data, isLive, isOffline } = useLiveQuery(
-    limit === 0
-      ? null
-      : {
-          collection: 'events',
-          schema: eventSchema,
-          where: [
-            ['status', '==', 'published'],
-            ['startAt', '>=', startAt],
-          ],
-          orderBy: [['startAt', 'asc']],
-          limit,
-        },
+    limit === 0 ? null : getLaterEventsQuery(startAt, limit),
     'laterEvents',
   );
   // Events cached on an earlier day can since have entered the upcoming window.

@@ -6,6 +6,7 @@ import {
   type TimeWindow,
 } from '@quadhop/domain/time/campus-time';
 
+import type { CollectionQuery } from '../services/database';
 import { useLiveQuery, type LiveData } from './use-live-data';
 import { useNow } from './use-now';
 
@@ -17,6 +18,20 @@ export function getUpcomingWindow(now: Date): TimeWindow {
   return {
     startAt: getInstant(addDays(today, -1), 0),
     endAt: getInstant(addDays(today, WINDOW_DAY_COUNT), 0),
+  };
+}
+
+/** Returns the query for the first `limit` published events from `startAt` on. */
+export function getLaterEventsQuery(startAt: Date, limit: number): CollectionQuery<CampusEvent> {
+  return {
+    collection: 'events',
+    schema: eventSchema,
+    where: [
+      ['status', '==', 'published'],
+      ['startAt', '>=', startAt],
+    ],
+    orderBy: [['startAt', 'asc']],
+    limit,
   };
 }
 

@@ -1,3 +1,4 @@
+import { escapeRegExp } from '@quadhop/domain/escape-reg-exp';
 import { normalizeSearchText } from '@quadhop/domain/events/event-filters';
 
 /**
@@ -21,10 +22,6 @@ export function parsePhrases(list = ''): string[] {
     .split(',')
     .map((phrase) => normalizeText(phrase).trim().replace(/\s+/g, ' '))
     .filter(Boolean);
-}
-
-export function escapeRegExp(text: string): string {
-  return text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 }
 
 /** Returns a regular expression group that matches any of `phrases`, the longest first. */

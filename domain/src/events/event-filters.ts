@@ -1,3 +1,4 @@
+import { escapeRegExp } from '../escape-reg-exp';
 import { getWalkingMinutes, hasCoordinates, type Coordinates } from '../geo/distance';
 import {
   addDays,
@@ -82,7 +83,7 @@ export function normalizeSearchText(text: string): string {
 function getSearchPatterns(searchText: string): RegExp[] {
   const terms = normalizeSearchText(searchText).split(/\s+/).filter(Boolean);
   return terms.map((term) => {
-    const escapedTerm = term.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+    const escapedTerm = escapeRegExp(term);
     return new RegExp(/^\w/.test(term) ? `\\b${escapedTerm}` : escapedTerm);
   });
 }

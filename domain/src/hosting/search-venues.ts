@@ -1,10 +1,8 @@
+import { normalizeSearchText } from '../events/event-filters';
 import type { Venue } from '../venues/venue';
 
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
+  return normalizeSearchText(text).replace(/'/g, '');
 }
 
 /** Returns the venues whose name holds every word of `query`. Names that start with it lead. */

@@ -10,7 +10,6 @@ export const tripStopTimeSchema = z.object({
   expectedAt: isoDateSchema,
   status: arrivalStatusSchema,
 });
-export type TripStopTime = z.infer<typeof tripStopTimeSchema>;
 
 export const tripDetailSchema = tripRunSchema.extend({
   vehicleId: z.string().nullable(),

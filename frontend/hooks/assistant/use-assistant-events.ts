@@ -1,12 +1,11 @@
 import { MAX_EVENT_ID_COUNT } from '@quadhop/domain/assistant/contracts';
-import { eventSchema } from '@quadhop/domain/events/event';
 import { filterEvents } from '@quadhop/domain/events/event-filters';
 import type { Coordinates } from '@quadhop/domain/geo/distance';
 
 import { useEventFilters } from '../use-event-filters';
 import { useLiveQuery } from '../use-live-data';
 import { useNow } from '../use-now';
-import { getUpcomingWindow, useUpcomingEvents } from '../use-upcoming-events';
+import { getLaterEventsQuery, getUpcomingWindow, useUpcomingEvents } from '../use-upcoming-events';
 
 /** Lets a request such as "next week" reach past the event list's first eight days. */
 const MAX_LATER_EVENT_COUNT = 400;
@@ -23,16 +22,7 @@ export function useAssistantEvents(sharedLocation: Coordinates | null): Assistan
   const [filters] = useEventFilters();
   const upcomingEvents = useUpcomingEvents();
   const { endAt } = getUpcomingWindow(useNow());
-  const laterEvents = useLiveQuery({
-    collection: 'events',
-    schema: eventSchema,
-    where: [
-      ['status', '==', 'published'],
-      ['startAt', '>=', endAt],
-    ],
-    orderBy: [['startAt', 'asc']],
-    limit: MAX_LATER_EVENT_COUNT,
-  });
+  const laterEvents = useLiveQuery(getLaterEventsQuery(endAt, MAX_LATER_EVENT_COUNT));
 
   function getEventIds(): string[] {
     const events = [upcomingEvents, laterEvents].flatMap(({ data, error, retry }) => {

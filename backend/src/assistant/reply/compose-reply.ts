@@ -1,3 +1,4 @@
+import { escapeRegExp } from '@quadhop/domain/escape-reg-exp';
 import { MAX_CITATION_COUNT, type Answer } from '@quadhop/domain/assistant/contracts';
 import type { Query } from '@quadhop/domain/assistant/query';
 import { isEventInProgress } from '@quadhop/domain/events/event';
@@ -6,7 +7,6 @@ import { formatCount } from '@quadhop/domain/format-count';
 import type { AssistantRequest, SearchableEvent } from '../assistant-request';
 import { isStatedFree } from '../search/food';
 import type { EventMatch } from '../search/search-events';
-import { escapeRegExp } from '../text';
 import { describeQuery, describeVenues } from './describe-query';
 import { findWiderRequests } from './wider-requests';
 

@@ -1,6 +1,8 @@
+import { escapeRegExp } from '@quadhop/domain/escape-reg-exp';
+
 import type { Vibe } from '@quadhop/domain/events/event';
 
-import { escapeRegExp, joinAlternatives, parsePhrases, getSingularForm } from '../text';
+import { joinAlternatives, parsePhrases, getSingularForm } from '../text';
 import type { TopicDefinition } from '../vocabulary/topic';
 import { TOPICS } from '../vocabulary/topics';
 
